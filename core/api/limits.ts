@@ -1,0 +1,17 @@
+export const LIMITS = {
+  bodyBytes: 256 * 1024,
+  pageSize: 500,
+  titleLength: 120,
+  displayNameLength: 60,
+  eventDurationMin: 720,
+  reminderMin: 7 * 24 * 60,
+  meetingDurationMin: 240,
+  participantCount: 20,
+  searchDaysAhead: 28,
+  agendaDays: 62,
+  linkUses: 100,
+  linkDays: 90,
+  busyIntervalCount: 3000,
+  firstDate: '2000-01-01',
+  lastDate: '2099-12-31',
+} as const;

@@ -1,0 +1,3 @@
+export * from './clashes.ts';
+export * from './status.ts';
+export * from './transition.ts';

@@ -1,0 +1,61 @@
+/** [current, legacy] IANA names. Runtimes differ in which one they accept and report. */
+const RENAMED_ZONES: readonly (readonly [string, string])[] = [
+  ['America/Argentina/Buenos_Aires', 'America/Buenos_Aires'],
+  ['America/Indiana/Indianapolis', 'America/Indianapolis'],
+  ['America/Los_Angeles', 'US/Pacific'],
+  ['America/Nuuk', 'America/Godthab'],
+  ['Asia/Ho_Chi_Minh', 'Asia/Saigon'],
+  ['Asia/Kathmandu', 'Asia/Katmandu'],
+  ['Asia/Kolkata', 'Asia/Calcutta'],
+  ['Asia/Yangon', 'Asia/Rangoon'],
+  ['Atlantic/Faroe', 'Atlantic/Faeroe'],
+  ['Europe/Kyiv', 'Europe/Kiev'],
+];
+
+// Excludes fixed offsets such as "+01:00", which only some runtimes accept.
+const ZONE_NAME_PATTERN = /^[a-z][\w+\-/]{1,63}$/i;
+
+interface Zone {
+  name: string;
+  formatter: Intl.DateTimeFormat;
+}
+
+const zonesByLowerCaseName = new Map<string, Zone>();
+
+function listAliases(name: string): readonly [string, ...string[]] {
+  return RENAMED_ZONES.find((aliases) => aliases.includes(name)) ?? [name];
+}
+
+function createFormatter(timeZone: string): Intl.DateTimeFormat | null {
+  try {
+    return new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      hourCycle: 'h23',
+      year: 'numeric',
+      month: 'numeric',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: 'numeric',
+    });
+  } catch {
+    return null;
+  }
+}
+
+export function findZone(name: string): Zone | null {
+  const cached = zonesByLowerCaseName.get(name.toLowerCase());
+  if (cached) return cached;
+  if (!ZONE_NAME_PATTERN.test(name)) return null;
+
+  const formatter = listAliases(name).map(createFormatter).find(Boolean);
+  if (!formatter) return null;
+  const [currentName] = listAliases(formatter.resolvedOptions().timeZone);
+  const zone = { name: currentName, formatter };
+  zonesByLowerCaseName.set(name.toLowerCase(), zone);
+  return zone;
+}
+
+/** Returns the canonical IANA name, or null if the runtime has no such zone. */
+export function normalizeTimeZone(name: string): string | null {
+  return findZone(name.trim())?.name ?? null;
+}
