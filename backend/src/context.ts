@@ -1,0 +1,37 @@
+import type { Profile } from '@pora/core/api';
+import { toIsoInstant, type Clock } from '@pora/core/time';
+import type { Logger } from 'pino';
+import type { DatabaseContext } from './db/database.ts';
+import type { GoogleClient } from './google/google-client.ts';
+import type { Mailer } from './mail/mailer.ts';
+import type { PushSender } from './notifications/push-sender.ts';
+import type { RateLimiter } from './rate-limits/limiter.ts';
+
+/** The outside world, as an entry point hands it in. */
+export interface Adapters {
+  clock: Clock;
+  logger: Logger;
+  mailer: Mailer;
+  pushSender: PushSender | null;
+  google: GoogleClient | null;
+}
+
+export interface AppContext extends Adapters, DatabaseContext {
+  rateLimiter: RateLimiter;
+  publicUrl: string;
+  appSecret: string;
+}
+
+export interface PublicContext extends AppContext {
+  clientAddress: string;
+}
+
+export interface UserContext extends AppContext {
+  user: Profile;
+  sessionId: string;
+}
+
+/** The handed-in clock's time plus `offsetMs`, in the format of instant columns. */
+export function getTimestamp({ clock }: AppContext, offsetMs = 0): string {
+  return toIsoInstant(clock.now() + offsetMs);
+}

@@ -1,0 +1,41 @@
+import type { NoticeKind } from '@pora/core/api';
+import type { NoticeDraft } from '@pora/core/notices';
+import { getTimestamp, type UserContext } from '../context.ts';
+import { enqueueJobs } from '../jobs/queue.ts';
+import { publishChange } from '../live/broadcast.ts';
+import { notices } from './tables.ts';
+
+/** The one path for every notice. Call it in the transaction that changes the state. */
+export async function writeNotices(tx: UserContext, drafts: NoticeDraft[]): Promise<void> {
+  if (drafts.length === 0) return;
+  const createdAt = getTimestamp(tx);
+  const written = await tx.db
+    .insert(notices)
+    .values(drafts.map((draft) => ({ ...draft, createdAt, lastAttemptAt: createdAt })))
+    // A unique index allows one clash notice per meeting and person.
+    .onConflictDoNothing()
+    .returning({ id: notices.id, recipientId: notices.recipientId });
+  await enqueueJobs(
+    tx,
+    'deliverNotice',
+    written.map(({ id }) => ({ id })),
+  );
+  await publishChange(
+    tx,
+    written.map(({ recipientId }) => recipientId),
+    ['notices'],
+  );
+}
+
+/** Writes notices that are about the caller and not about a meeting. */
+export function writePersonalNotices(
+  tx: UserContext,
+  kind: NoticeKind,
+  recipientIds: string[],
+): Promise<void> {
+  const subjectId = tx.user.id;
+  return writeNotices(
+    tx,
+    recipientIds.map((recipientId) => ({ kind, recipientId, subjectId, meetingId: null })),
+  );
+}

@@ -1,0 +1,64 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { fileURLToPath } from 'node:url';
+import type pg from 'pg';
+import { createApp, type SiteConfig } from './app.ts';
+import type { Adapters, AppContext } from './context.ts';
+import { openDatabase } from './db/database.ts';
+import { migrateDatabase } from './db/migrate.ts';
+import { drainServer } from './http/drain.ts';
+import { compileProxyList } from './http/security.ts';
+import { createTlsServer, type TlsFiles } from './http/tls-server.ts';
+import { attachSocketServer } from './live/socket-server.ts';
+import { createRateLimiter } from './rate-limits/limiter.ts';
+import type { RateLimits } from './rate-limits/limits.ts';
+
+// Resolves to the same directory from src/ and from the bundle in dist/.
+const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.url));
+
+export interface ServerConfig extends SiteConfig {
+  database: pg.ClientConfig;
+  host: string;
+  port: number;
+  publicUrl: string;
+  appSecret: string;
+  rateLimits: RateLimits;
+  tls?: TlsFiles;
+  trustProxy?: string;
+}
+
+export interface RunningServer {
+  context: AppContext;
+  port: number;
+  /** Answers the requests in flight, then closes the sockets and the database pool. */
+  stop: () => Promise<void>;
+}
+
+/** Migrates the database, then serves the API, the socket and the web build. */
+export async function startServer(
+  config: ServerConfig,
+  adapters: Adapters,
+): Promise<RunningServer> {
+  const { publicUrl, appSecret } = config;
+  const server = config.tls ? createTlsServer(config.tls, adapters.logger) : createServer();
+  const { pool, db } = openDatabase(config.database, adapters.logger);
+  await migrateDatabase(pool, MIGRATIONS_DIRECTORY);
+
+  const rateLimiter = createRateLimiter(pool, config.rateLimits, appSecret);
+  const context: AppContext = { ...adapters, pool, db, rateLimiter, publicUrl, appSecret };
+  const isProxy = compileProxyList(config.trustProxy);
+  server.on('request', createApp(context, config, isProxy));
+  const closeSockets = await attachSocketServer(server, context, isProxy);
+  await once(server.listen(config.port, config.host), 'listening');
+
+  return {
+    context,
+    port: (server.address() as AddressInfo).port,
+    async stop() {
+      closeSockets();
+      await drainServer(server);
+      await pool.end();
+    },
+  };
+}
