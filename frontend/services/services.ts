@@ -1,0 +1,28 @@
+import type { Api, ApiTransport } from '@pora/core/api';
+import type { Clock, Locale } from '@pora/core/time';
+import type { SocketHandlers } from './api/live-socket';
+import type { DeviceCalendar } from './device-calendar/device-calendar';
+import type { GoogleAuthorizer } from './google-authorizer';
+import type { PushService } from './push/push-service';
+import type { ReminderScheduler } from './reminders/reminder-scheduler';
+import type { DeviceStorage, ItemStorage } from './storage/storage';
+import type { Store, Unsubscribe } from './store';
+
+/** The outside world, as an entry point hands it in. Null means that the platform lacks it. */
+export interface Services {
+  clock: Clock;
+  storage: DeviceStorage;
+  tokenStorage: ItemStorage;
+  isOnline: Store<boolean>;
+  isForeground: Store<boolean>;
+  getDeviceLocale: () => Locale;
+  /** Returns null if the device reports no usable IANA zone. */
+  getDeviceTimeZone: () => string | null;
+  createTransport: (token: string | null) => ApiTransport;
+  openSocket: (token: string, handlers: SocketHandlers) => Unsubscribe;
+  authorizeWithGoogle: GoogleAuthorizer;
+  shareText: ((text: string) => Promise<unknown>) | null;
+  createPushService: ((api: Api) => PushService) | null;
+  deviceCalendar: DeviceCalendar | null;
+  reminders: ReminderScheduler | null;
+}
