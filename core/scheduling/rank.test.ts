@@ -1,5 +1,5 @@
 import { createSlots } from '@pora/dev/scenarios/marks';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { addDays, addWeeks, DAY_MS, getWeekStart, MINUTE_MS, SLOT_MS } from '../time/index.ts';
 import { rankTimes } from './index.ts';

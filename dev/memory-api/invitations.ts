@@ -54,7 +54,8 @@ export const invitationHandlers: Handlers<typeof invitationEndpoints> = {
   listSentInvitations({ state, userId, now }, { query }) {
     const active = [...state.invitationsByToken.values()]
       .map((invitation) => ({ ...invitation, status: getInvitationStatus(invitation, now) }))
-      .filter(({ inviterId, status }) => inviterId === userId && status === 'active');
+      .filter(({ inviterId, status }) => inviterId === userId && status === 'active')
+      .filter(({ channel }) => channel === (query.channel ?? channel));
     return paginate(active, query, 'desc', ({ createdAt, id }) => [createdAt, id]);
   },
 

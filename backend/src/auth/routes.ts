@@ -1,6 +1,6 @@
 import { APP_SCHEME, GOOGLE_RETURN_PATH, type authEndpoints } from '@pora/core/api';
 import { requireGoogle } from '../google/google-client.ts';
-import type { Routes } from '../http/routes.ts';
+import type { Routes } from '../http/handlers.ts';
 import { sendEmailCode } from './email-codes.ts';
 import { deleteCurrentSession } from './sessions.ts';
 import { signInWithEmailCode, signInWithGoogle } from './sign-in.ts';

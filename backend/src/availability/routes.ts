@@ -1,5 +1,5 @@
 import type { availabilityEndpoints } from '@pora/core/api';
-import type { Routes } from '../http/routes.ts';
+import type { Routes } from '../http/handlers.ts';
 import { getWeek, saveWeek } from './weeks.ts';
 
 export const availabilityRoutes: Routes<typeof availabilityEndpoints> = {

@@ -1,5 +1,5 @@
 import type { calendarEndpoints } from '@pora/core/api';
-import type { Routes } from '../http/routes.ts';
+import type { Routes } from '../http/handlers.ts';
 import { getAgenda } from './agenda.ts';
 import { linkDeviceCalendar, replaceDeviceBusy, unlinkDeviceCalendar } from './device-link.ts';
 import {

@@ -1,5 +1,5 @@
 import type { contactEndpoints } from '@pora/core/api';
-import type { Routes } from '../http/routes.ts';
+import type { Routes } from '../http/handlers.ts';
 import { listContacts, removeContact } from './connections.ts';
 import { getContactWeek, requestAvailability } from './shared-availability.ts';
 

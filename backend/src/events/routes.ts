@@ -1,5 +1,5 @@
 import type { eventEndpoints } from '@pora/core/api';
-import type { Routes } from '../http/routes.ts';
+import type { Routes } from '../http/handlers.ts';
 import { createEvent, deleteEvent, getEvent, listEvents, updateEvent } from './events.ts';
 
 export const eventRoutes: Routes<typeof eventEndpoints> = {

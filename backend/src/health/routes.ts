@@ -1,5 +1,5 @@
 import { ApiError, type endpoints } from '@pora/core/api';
-import type { Routes } from '../http/routes.ts';
+import type { Routes } from '../http/handlers.ts';
 
 export const healthRoutes: Routes<Pick<typeof endpoints, 'getHealth'>> = {
   async getHealth({ pool }) {

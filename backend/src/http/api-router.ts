@@ -13,7 +13,7 @@ import { json, Router, type Request, type RequestHandler } from 'express';
 import { authenticateToken } from '../auth/sessions.ts';
 import type { AppContext, PublicContext, UserContext } from '../context.ts';
 import { getClientAddress } from './client-address.ts';
-import type { Routes } from './routes.ts';
+import type { Routes } from './handlers.ts';
 
 type UntypedHandler = (context: AppContext, request: RawRequest) => unknown;
 

@@ -1,5 +1,5 @@
 import { endpointNames, endpoints, LIMITS, REQUEST_PARTS } from '@pora/core/api';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { beforeAll, expect, test } from 'vitest';
 import { setUpTestServer } from '../../test/test-server.ts';
 import { callEndpoint, createValidRequests } from '../../test/valid-requests.ts';

@@ -1,5 +1,5 @@
 import type { invitationEndpoints } from '@pora/core/api';
-import type { Routes } from '../http/routes.ts';
+import type { Routes } from '../http/handlers.ts';
 import { listReceivedInvitations } from './received.ts';
 import { acceptInvitation, declineInvitation, previewInvitation } from './responses.ts';
 import { createInvitation, listSentInvitations, revokeInvitation } from './sent.ts';

@@ -5,7 +5,7 @@ import {
   type Invitation,
   type InvitationRequest,
   type Page,
-  type PageQuery,
+  type ParsedRequest,
 } from '@pora/core/api';
 import { getInvitationStatus, getInvitationTerms } from '@pora/core/invitations';
 import { and, eq, gt, isNull, lt, or, type SQLWrapper } from 'drizzle-orm';
@@ -77,7 +77,7 @@ export async function createInvitation(
 
 export async function listSentInvitations(
   context: UserContext,
-  page: PageQuery,
+  page: ParsedRequest<'listSentInvitations'>['query'],
 ): Promise<Page<Invitation>> {
   const keyset = createKeyset([invitations.createdAt, invitations.id], 'desc', page.cursor);
   const rows = await context.db
@@ -87,6 +87,7 @@ export async function listSentInvitations(
       and(
         eq(invitations.inviterId, context.user.id),
         matchActiveInvitation(getTimestamp(context)),
+        page.channel && eq(invitations.channel, page.channel),
         keyset.filter,
       ),
     )

@@ -1,5 +1,5 @@
 import type { meetingEndpoints, schedulingEndpoints } from '@pora/core/api';
-import type { Routes } from '../http/routes.ts';
+import type { Routes } from '../http/handlers.ts';
 import { getMeeting } from './detail.ts';
 import { suggestTimes } from './drafts.ts';
 import { listMeetings } from './lists.ts';

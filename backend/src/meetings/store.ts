@@ -89,16 +89,14 @@ export async function saveTransition(
     .set({ status, startAt, replacedById, remindedAt, draft: null })
     .where(eq(meetings.id, meetingId));
   await tx.db.delete(meetingParticipants).where(eq(meetingParticipants.meetingId, meetingId));
-  await tx.db
-    .insert(meetingParticipants)
-    .values(
-      meeting.participants.map((participant, sortIndex) => ({
-        ...participant,
-        meetingId,
-        startAt,
-        sortIndex,
-      })),
-    );
+  await tx.db.insert(meetingParticipants).values(
+    meeting.participants.map((participant, sortIndex) => ({
+      ...participant,
+      meetingId,
+      startAt,
+      sortIndex,
+    })),
+  );
   await writeNotices(tx, notices);
   await publishChange(tx, listParticipantIds(meeting), ['meetings']);
 }

@@ -1,5 +1,5 @@
 import type { notificationEndpoints } from '@pora/core/api';
-import type { Routes } from '../http/routes.ts';
+import type { Routes } from '../http/handlers.ts';
 import { countBadges } from './badges.ts';
 import { registerDevice, unregisterDevice } from './devices.ts';
 import { listNotices, markNoticesRead } from './inbox.ts';

@@ -1,5 +1,5 @@
 import type { profileEndpoints } from '@pora/core/api';
-import type { Routes } from '../http/routes.ts';
+import type { Routes } from '../http/handlers.ts';
 import { closeAccount } from './deletion.ts';
 import { updateProfile } from './update.ts';
 

@@ -52,7 +52,7 @@ export const invitationEndpoints = {
     method: 'GET',
     path: '/invitations',
     summary: 'List my active invitations, newest first',
-    query: pageQuerySchema,
+    query: pageQuerySchema.extend({ channel: invitationSchema.shape.channel.optional() }),
     response: createPageSchema(invitationSchema),
   },
   listReceivedInvitations: {
