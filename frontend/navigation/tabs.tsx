@@ -1,0 +1,34 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useWindowDimensions } from 'react-native';
+import { useTranslation } from '@/context/appearance-context';
+import { AvailabilityScreen } from '@/screens/availability-screen';
+import { CalendarScreen } from '@/screens/calendar-screen';
+import { ContactsScreen } from '@/screens/contacts-screen';
+import { DashboardScreen } from '@/screens/dashboard-screen';
+import { MeetingsScreen } from '@/screens/meetings-screen';
+import { sizes } from '@/styles/tokens';
+import type { TabRoutes } from '@/types/routes';
+import { TabBar } from './tab-bar';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+export function Tabs() {
+  const { t } = useTranslation();
+  const isRail = useWindowDimensions().width >= sizes.railBreakpoint;
+  return (
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} isRail={isRail} />}
+      screenOptions={({ route }) => ({
+        title: t(`screens.${route.name}`),
+        headerShown: false,
+        tabBarPosition: isRail ? 'left' : 'bottom',
+      })}
+    >
+      <Tab.Screen name="Dashboard" component={DashboardScreen} />
+      <Tab.Screen name="Calendar" component={CalendarScreen} />
+      <Tab.Screen name="Availability" component={AvailabilityScreen} />
+      <Tab.Screen name="Meetings" component={MeetingsScreen} />
+      <Tab.Screen name="Contacts" component={ContactsScreen} />
+    </Tab.Navigator>
+  );
+}

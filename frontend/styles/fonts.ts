@@ -1,0 +1,12 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { Figtree_400Regular } from '@expo-google-fonts/figtree/400Regular';
+import { Figtree_600SemiBold } from '@expo-google-fonts/figtree/600SemiBold';
+import { Figtree_700Bold } from '@expo-google-fonts/figtree/700Bold';
+
+// Importing by subpath keeps the packages' other weights and icon sets out of the bundles.
+export const fontAssets = {
+  Figtree_400Regular,
+  Figtree_600SemiBold,
+  Figtree_700Bold,
+  ...Ionicons.font,
+};
