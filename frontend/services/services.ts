@@ -20,6 +20,8 @@ export interface Services {
   getDeviceTimeZone: () => string | null;
   createTransport: (token: string | null) => ApiTransport;
   openSocket: (token: string, handlers: SocketHandlers) => Unsubscribe;
+  /** Forgets the link that the signed-in navigator would open when it next mounts. */
+  clearPendingLink: () => void;
   authorizeWithGoogle: GoogleAuthorizer;
   shareText: ((text: string) => Promise<unknown>) | null;
   createPushService: ((api: Api) => PushService) | null;

@@ -9,6 +9,7 @@ export function createBrowserServices(origin: string): Services {
   return {
     ...common,
     tokenStorage: common.storage,
+    clearPendingLink: () => history.replaceState(null, '', '/'),
     authorizeWithGoogle: createGoogleAuthorizer({ origin, client: 'web', returnUrl }),
     // navigator.share rejects when the user closes the share sheet, which is not a failure.
     shareText:

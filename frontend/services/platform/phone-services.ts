@@ -1,4 +1,5 @@
 import { APP_SCHEME, GOOGLE_RETURN_PATH } from '@pora/core/api';
+import { clearInitialURL } from 'expo-linking';
 import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
 import { Share } from 'react-native';
 import { expoDeviceCalendar } from '../device-calendar/expo-device-calendar';
@@ -13,6 +14,7 @@ export function createPhoneServices(origin: string): Services {
   return {
     ...createCommonServices(origin),
     tokenStorage: { getItem: getItemAsync, setItem: setItemAsync, removeItem: deleteItemAsync },
+    clearPendingLink: clearInitialURL,
     authorizeWithGoogle: createGoogleAuthorizer({ origin, client: 'app', returnUrl }),
     // expo-sharing accepts only local files on Android.
     shareText: (message) => Share.share({ message }),

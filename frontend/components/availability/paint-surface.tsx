@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { Platform, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useTranslation } from '@/context/appearance-context';
+import { useGridKeyboard } from '@/hooks/use-grid-keyboard';
+import { usePaintGesture, type PaintOptions } from '@/hooks/use-paint-gesture';
+import { layout } from '@/styles/primitives';
+
+interface PaintSurfaceProps extends PaintOptions {
+  children: ReactNode;
+}
+
+export function PaintSurface({ children, ...options }: PaintSurfaceProps) {
+  const { t } = useTranslation();
+  const gesture = usePaintGesture(options);
+  const keyboardHandlers = useGridKeyboard(options);
+  // The "application" role makes a screen reader pass arrow keys through to the grid.
+  const keyboardProps = Platform.select({
+    web: {
+      ...keyboardHandlers,
+      role: 'application',
+      tabIndex: 0,
+      'aria-label': `${t('availability.grid')}. ${t('availability.keyboardHint')}`,
+    } as const,
+  });
+  // The focusable view is outside the detector, which would treat Space and Enter as a touch.
+  return (
+    <View style={layout.fill} {...keyboardProps}>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={layout.fill}>
+          {children}
+        </View>
+      </GestureDetector>
+    </View>
+  );
+}

@@ -1,0 +1,65 @@
+import { useTranslation } from '@/context/appearance-context';
+import { useApiMutation } from '@/hooks/use-api';
+import { useOpenTab, useStackNavigation } from '@/hooks/use-stack-navigation';
+import { showToast } from '@/services/toast';
+import { Banner } from '../ui/banner';
+import { Button } from '../ui/button';
+import { EmptyState } from '../ui/empty-state';
+import { SearchFixes, type EmptyResultProps } from './search-fixes';
+
+export function NoCommonTime({ result, explanation }: EmptyResultProps) {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const openTab = useOpenTab();
+  const { id: draftId, organizerId } = result.meeting;
+  const { unmarkedIds } = explanation;
+  const unmarkedContacts = result.people.filter(
+    ({ id }) => id !== organizerId && unmarkedIds.includes(id),
+  );
+  const request = useApiMutation({
+    mutationFn: (api) =>
+      api.requestAvailability({ body: { contactIds: unmarkedContacts.map(({ id }) => id) } }),
+    onSuccess: ({ notifiedIds }) =>
+      showToast(t(notifiedIds.length > 0 ? 'scheduling.asked' : 'scheduling.alreadyAsked')),
+  });
+
+  return (
+    <>
+      <EmptyState icon="calendar-clear-outline" message={t('scheduling.noCommonTime')} />
+      {unmarkedIds.length === 0 && <Banner message={t('scheduling.noOverlap')} />}
+      {unmarkedIds.includes(organizerId) && (
+        <Banner
+          tone="warning"
+          message={t('scheduling.ownUnmarked')}
+          actions={[
+            {
+              label: t('dashboard.setAvailability'),
+              onPress: () => openTab({ screen: 'Availability' }),
+            },
+          ]}
+        />
+      )}
+      {unmarkedContacts.length > 0 && (
+        <Banner
+          tone="warning"
+          message={t('scheduling.unmarked', {
+            names: unmarkedContacts.map(({ displayName }) => displayName).join(', '),
+          })}
+          actions={[
+            {
+              label: t('scheduling.askToUpdate'),
+              isBusy: request.isPending,
+              onPress: request.mutate,
+            },
+          ]}
+        />
+      )}
+      <SearchFixes result={result} explanation={explanation} />
+      <Button
+        variant="secondary"
+        label={t('scheduling.editSearch')}
+        onPress={() => navigation.popTo('NewMeeting', { sourceId: draftId })}
+      />
+    </>
+  );
+}
