@@ -1,7 +1,7 @@
 import { applyPatch, createRectanglePatch, EMPTY_SLOTS, type Mark } from '@pora/core/availability';
 import { parseMinuteOfDay, SLOT_MINUTES } from '@pora/core/time';
 
-const DAY_NAMES = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+export const DAY_NAMES = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 const RANGE_PATTERN = /^(\w{3})(?:-(\w{3}))? (\d\d:\d\d)-(\d\d:\d\d) ([POU])$/;
 
 /** Parses "Tue 10:00-11:00 P" or "Mon-Fri 09:00-17:00 O". */

@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+import { Agent } from 'node:https';
 import type { Adapters } from '@pora/backend/context';
 import { parseDatabaseUrl } from '@pora/backend/db/database';
 import { createGoogleSdkClient } from '@pora/backend/google/sdk-client';
@@ -6,8 +8,6 @@ import { createSmtpMailer } from '@pora/backend/mail/smtp-mailer';
 import { DEFAULT_RATE_LIMITS, type RateLimits } from '@pora/backend/rate-limits/limits';
 import { startServer, type ServerConfig } from '@pora/backend/server';
 import { createHttpTransport } from '@pora/frontend/services/api/http-api';
-import { readFileSync } from 'node:fs';
-import { Agent } from 'node:https';
 import { startLoopbackGoogle } from '../stand-ins/google/server.ts';
 import { LOOPBACK_HOST, PROXY_HEADERS } from '../stand-ins/loopback.ts';
 import { createMemoryPushSender } from '../stand-ins/memory-push.ts';

@@ -4,9 +4,12 @@ import type { Permission, PermissionService } from '@pora/frontend/services/perm
 import type { IncomingPush, PushService } from '@pora/frontend/services/push/push-service';
 import { createEmitter, createStore } from '@pora/frontend/services/store';
 
-/** Starts undetermined and becomes `answer` when the app asks. */
-export function createMemoryPermission(answer: Permission): PermissionService {
-  let permission: Permission = 'undetermined';
+/** Starts as `initial` and becomes `answer` when the app asks. */
+export function createMemoryPermission(
+  answer: Permission,
+  initial: Permission = 'undetermined',
+): PermissionService {
+  let permission = initial;
   return {
     getPermission: () => Promise.resolve(permission),
     requestPermission: () => Promise.resolve((permission = answer)),

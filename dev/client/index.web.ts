@@ -1,0 +1,11 @@
+import { createBrowserServices } from '@/services/platform/browser-services';
+import { maybeCompleteAuthSession } from 'expo-web-browser';
+import { registerDevApp } from './dev-app';
+import { sampleDeviceCalendar } from './sample-device-calendar';
+
+if (maybeCompleteAuthSession().type !== 'success') {
+  registerDevApp(location.origin, {
+    ...createBrowserServices(location.origin),
+    deviceCalendar: sampleDeviceCalendar,
+  });
+}
