@@ -13,13 +13,22 @@ export interface Schedule {
   busy: readonly Interval[];
 }
 
-/** One weight per UTC quarter-hour of a window: 2 preferred, 1 possible, 0 unavailable or busy. */
+/** The ASCII code of the mark for each UTC quarter-hour of a window, or 0 where there is none. */
 export type Timeline = Uint8Array;
 
 export const PREFERRED_WEIGHT = 2;
 const MARKS_BY_WEIGHT: readonly Mark[] = ['U', 'O', 'P'];
-const WEIGHTS_BY_CHAR_CODE = new Uint8Array(128);
-MARKS_BY_WEIGHT.forEach((mark, weight) => (WEIGHTS_BY_CHAR_CODE[mark.charCodeAt(0)] = weight));
+const WEIGHTS_BY_CODE = new Uint8Array(128);
+MARKS_BY_WEIGHT.forEach((mark, weight) => (WEIGHTS_BY_CODE[mark.charCodeAt(0)] = weight));
+
+// Node, browsers and Hermes all provide it, but the ECMAScript typings that core uses do not.
+declare const TextEncoder: new () => { encodeInto(text: string, target: Uint8Array): void };
+const asciiEncoder = new TextEncoder();
+
+/** 2 for preferred, 1 for possible and 0 for anything else. */
+export function getWeight(markCode = 0): number {
+  return WEIGHTS_BY_CODE[markCode] ?? 0;
+}
 
 /** Timeline indexes `startIndex` to `endIndex` map to week slots at `index + slotShift`. */
 interface SlotMapping {
@@ -29,7 +38,8 @@ interface SlotMapping {
 }
 
 export function countSlots(durationMs: number): number {
-  return Math.round(durationMs / SLOT_MS);
+  // `| 0` yields a small integer, which keeps the slot loops free of floating-point indexes.
+  return (durationMs / SLOT_MS) | 0;
 }
 
 function listSlotMappings(week: LocalWeek, window: Interval): SlotMapping[] {
@@ -44,13 +54,20 @@ function listSlotMappings(week: LocalWeek, window: Interval): SlotMapping[] {
   });
 }
 
+/** Weeks must be written in order, so that any overlap is at the start of the later one. */
 function writeWeek(timeline: Timeline, slots: string, mapping: SlotMapping): void {
-  const { startIndex, endIndex, slotShift } = mapping;
-  for (let index = startIndex; index < endIndex; index++) {
-    const weight = WEIGHTS_BY_CHAR_CODE[slots.charCodeAt(index + slotShift)] ?? 0;
-    // Weeks saved in different zones can overlap; the higher mark wins.
-    if (weight > (timeline[index] ?? 0)) timeline[index] = weight;
+  const { endIndex, slotShift } = mapping;
+  let index = mapping.startIndex;
+  // Weeks saved in different zones can overlap; the higher mark wins.
+  for (; index < endIndex && timeline[index] !== 0; index++) {
+    const markCode = slots.charCodeAt(index + slotShift);
+    if (getWeight(markCode) > getWeight(timeline[index])) timeline[index] = markCode;
   }
+  if (index >= endIndex) return;
+  asciiEncoder.encodeInto(
+    slots.slice(index + slotShift, endIndex + slotShift),
+    timeline.subarray(index),
+  );
 }
 
 function clearBusySlots(timeline: Timeline, busy: readonly Interval[], window: Interval): void {
@@ -65,7 +82,7 @@ function clearBusySlots(timeline: Timeline, busy: readonly Interval[], window: I
 /** Both ends of `window` must be UTC quarter-hours. */
 export function buildTimeline(schedule: Schedule, window: Interval): Timeline {
   const timeline = new Uint8Array(countSlots(window.end - window.start));
-  for (const week of schedule.weeks) {
+  for (const week of [...schedule.weeks].sort((a, b) => (a.weekStart < b.weekStart ? -1 : 1))) {
     for (const mapping of listSlotMappings(week, window)) writeWeek(timeline, week.slots, mapping);
   }
   clearBusySlots(timeline, schedule.busy, window);
@@ -73,7 +90,7 @@ export function buildTimeline(schedule: Schedule, window: Interval): Timeline {
 }
 
 export function isAvailableThroughout(schedule: Schedule, interval: Interval): boolean {
-  return !buildTimeline(schedule, interval).includes(0);
+  return buildTimeline(schedule, interval).every((markCode) => getWeight(markCode) > 0);
 }
 
 export function getWeekInterval(week: LocalWeek): Interval {
@@ -84,13 +101,13 @@ export function getWeekInterval(week: LocalWeek): Interval {
 export function projectSchedule(schedule: Schedule, viewerWeek: LocalWeek): MarkedWeek {
   const window = getWeekInterval(viewerWeek);
   const timeline = buildTimeline(schedule, window);
-  const weights = new Uint8Array(SLOTS_PER_WEEK);
+  const markCodes = new Uint8Array(SLOTS_PER_WEEK);
   for (const mapping of listSlotMappings(viewerWeek, window).reverse()) {
     const { startIndex, endIndex, slotShift } = mapping;
-    weights.set(timeline.subarray(startIndex, endIndex), startIndex + slotShift);
+    markCodes.set(timeline.subarray(startIndex, endIndex), startIndex + slotShift);
   }
   return {
     ...viewerWeek,
-    slots: Array.from(weights, (weight) => MARKS_BY_WEIGHT[weight]).join(''),
+    slots: Array.from(markCodes, (markCode) => MARKS_BY_WEIGHT[getWeight(markCode)]).join(''),
   };
 }

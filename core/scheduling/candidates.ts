@@ -1,4 +1,4 @@
-import { buildTimeline, type Schedule, type Timeline } from '../availability/index.ts';
+import { buildTimeline, getWeight, type Schedule, type Timeline } from '../availability/index.ts';
 import { SLOT_MINUTES } from '../time/index.ts';
 import {
   buildDayBoundsMask,
@@ -32,8 +32,8 @@ export function buildSearchGrid(
 function scoreSlot(timelines: readonly Timeline[], index: number): number {
   let score = 0;
   for (const timeline of timelines) {
-    const weight = timeline[index];
-    if (!weight) return 0;
+    const weight = getWeight(timeline[index]);
+    if (weight === 0) return 0;
     score += weight;
   }
   return score;

@@ -1,4 +1,5 @@
 import type { Explanation } from '../api/index.ts';
+import { getWeight } from '../availability/index.ts';
 import { SLOT_MINUTES } from '../time/index.ts';
 import { buildSearchGrid, scoreCandidates, type SearchGrid } from './candidates.ts';
 import type { PersonSchedule } from './rank.ts';
@@ -29,7 +30,9 @@ export function explainEmptyResult(
   const selectIds = (predicate: (personIndex: number) => boolean | undefined) =>
     people.filter((_, personIndex) => predicate(personIndex)).map(({ id }) => id);
   const isUnmarked = (personIndex: number) =>
-    grid.timelines[personIndex]?.subarray(0, grid.window.candidateCount).every((weight) => !weight);
+    grid.timelines[personIndex]
+      ?.subarray(0, grid.window.candidateCount)
+      .every((markCode) => getWeight(markCode) === 0);
   const isExcludable = (personIndex: number) =>
     personIndex > 0 &&
     hasCandidate({

@@ -1,4 +1,4 @@
-import { PREFERRED_WEIGHT, type Schedule } from '../availability/index.ts';
+import { getWeight, PREFERRED_WEIGHT, type Schedule } from '../availability/index.ts';
 import { SLOT_MINUTES, SLOT_MS, toIsoInstant } from '../time/index.ts';
 import { buildSearchGrid, scoreCandidates } from './candidates.ts';
 import type { SearchContext } from './search-window.ts';
@@ -42,7 +42,9 @@ export function rankTimes(context: SearchContext, people: readonly PersonSchedul
 
     const endIndex = startIndex + grid.durationSlots;
     const isPreferredByPerson = grid.timelines.map((timeline) =>
-      timeline.subarray(startIndex, endIndex).every((weight) => weight === PREFERRED_WEIGHT),
+      timeline
+        .subarray(startIndex, endIndex)
+        .every((markCode) => getWeight(markCode) === PREFERRED_WEIGHT),
     );
     const preferredIds = people
       .filter((_, index) => isPreferredByPerson[index])
