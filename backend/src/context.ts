@@ -3,6 +3,7 @@ import { toIsoInstant, type Clock } from '@pora/core/time';
 import type { Logger } from 'pino';
 import type { DatabaseContext } from './db/database.ts';
 import type { GoogleClient } from './google/google-client.ts';
+import type { ChangeBatcher } from './live/change-batcher.ts';
 import type { Mailer } from './mail/mailer.ts';
 import type { PushSender } from './notifications/push-sender.ts';
 import type { RateLimiter } from './rate-limits/limiter.ts';
@@ -18,6 +19,7 @@ export interface Adapters {
 
 export interface AppContext extends Adapters, DatabaseContext {
   rateLimiter: RateLimiter;
+  availabilityChanges: ChangeBatcher;
   publicUrl: string;
   appSecret: string;
 }

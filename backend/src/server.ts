@@ -10,6 +10,7 @@ import { migrateDatabase } from './db/migrate.ts';
 import { drainServer } from './http/drain.ts';
 import { compileProxyList } from './http/security.ts';
 import { createTlsServer, type TlsFiles } from './http/tls-server.ts';
+import { createChangeBatcher } from './live/change-batcher.ts';
 import { attachSocketServer } from './live/socket-server.ts';
 import { createRateLimiter } from './rate-limits/limiter.ts';
 import type { RateLimits } from './rate-limits/limits.ts';
@@ -35,18 +36,28 @@ export interface RunningServer {
   stop: () => Promise<void>;
 }
 
+function createContext(config: ServerConfig, adapters: Adapters): AppContext {
+  const { publicUrl, appSecret } = config;
+  const database = openDatabase(config.database, adapters.logger);
+  return {
+    ...adapters,
+    ...database,
+    publicUrl,
+    appSecret,
+    rateLimiter: createRateLimiter(database.pool, config.rateLimits, appSecret),
+    availabilityChanges: createChangeBatcher(database, 'availability', adapters.logger),
+  };
+}
+
 /** Migrates the database, then serves the API, the socket and the web build. */
 export async function startServer(
   config: ServerConfig,
   adapters: Adapters,
 ): Promise<RunningServer> {
-  const { publicUrl, appSecret } = config;
   const server = config.tls ? createTlsServer(config.tls, adapters.logger) : createServer();
-  const { pool, db } = openDatabase(config.database, adapters.logger);
-  await migrateDatabase(pool, MIGRATIONS_DIRECTORY);
+  const context = createContext(config, adapters);
+  await migrateDatabase(context.pool, MIGRATIONS_DIRECTORY);
 
-  const rateLimiter = createRateLimiter(pool, config.rateLimits, appSecret);
-  const context: AppContext = { ...adapters, pool, db, rateLimiter, publicUrl, appSecret };
   const isProxy = compileProxyList(config.trustProxy);
   server.on('request', createApp(context, config, isProxy));
   const closeSockets = await attachSocketServer(server, context, isProxy);
@@ -58,7 +69,8 @@ export async function startServer(
     async stop() {
       closeSockets();
       await drainServer(server);
-      await pool.end();
+      await context.availabilityChanges.flushUsers();
+      await context.pool.end();
     },
   };
 }

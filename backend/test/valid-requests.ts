@@ -3,7 +3,7 @@ import { createSlots } from '@pora/dev/scenarios/marks';
 import { proposeMeeting, searchTimes } from '@pora/dev/scenarios/meetings';
 import { createLink, createTeam, signIn } from '@pora/dev/scenarios/users';
 import { NEXT_WEEK } from '@pora/dev/stand-ins/clocks';
-import { connectGoogleCalendar } from './google-consent.ts';
+import { connectGoogleCalendar } from '@pora/dev/scenarios/google-consent';
 
 /** Creates an owner with one of everything, and a well-formed request per endpoint aimed at it. */
 export async function createValidRequests(server) {

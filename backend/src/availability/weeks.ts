@@ -4,7 +4,6 @@ import type { IsoDate } from '@pora/core/time';
 import { and, eq, sql } from 'drizzle-orm';
 import { getTimestamp, type UserContext } from '../context.ts';
 import { defineStatement } from '../db/database.ts';
-import { publishChange } from '../live/broadcast.ts';
 import { availabilityWeeks as weeks } from './tables.ts';
 
 const isRequestedWeek = and(
@@ -61,7 +60,7 @@ async function writeIfCurrent(context: UserContext, week: VersionedWeek): Promis
 
 export async function saveWeek(context: UserContext, week: VersionedWeek): Promise<VersionedWeek> {
   if (await writeIfCurrent(context, week)) {
-    await publishChange(context, [context.user.id], ['availability']);
+    context.availabilityChanges.addUser(context.user.id);
     return { ...week, version: week.version + 1 };
   }
   const current = await getWeek(context, week.weekStart);

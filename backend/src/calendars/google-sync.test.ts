@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@pora/core/time';
 import { searchTimes } from '@pora/dev/scenarios/meetings';
 import { createTeam, paintWeek } from '@pora/dev/scenarios/users';
 import { beforeEach, expect, test } from 'vitest';
-import { completeConsent, connectGoogleCalendar } from '../../test/google-consent.ts';
+import { completeConsent, connectGoogleCalendar } from '@pora/dev/scenarios/google-consent';
 import { setUpTestServer } from '../../test/test-server.ts';
 
 const server = setUpTestServer();

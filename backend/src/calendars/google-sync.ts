@@ -4,6 +4,7 @@ import { MINUTE_MS, type Interval } from '@pora/core/time';
 import { and, eq, isNull, lt, or } from 'drizzle-orm';
 import { getTimestamp, type AppContext } from '../context.ts';
 import { runTransaction } from '../db/database.ts';
+import { insertRows } from '../db/record-set.ts';
 import { requireGoogle } from '../google/google-client.ts';
 import { enqueueJobs } from '../jobs/queue.ts';
 import { publishChange } from '../live/broadcast.ts';
@@ -12,7 +13,6 @@ import { replaceBusyIntervals } from './links.ts';
 import { calendarLinks, googleEvents } from './tables.ts';
 
 const STALE_AFTER_MS = 15 * MINUTE_MS;
-const INSERT_BATCH_SIZE = 1000;
 // Higher numbers run later, which keeps notices ahead of a backlog of syncs.
 const BACKGROUND_PRIORITY = 10;
 
@@ -38,10 +38,11 @@ async function replaceEvents(
   events: ImportedEvent[],
 ): Promise<void> {
   await db.delete(googleEvents).where(eq(googleEvents.linkId, linkId));
-  for (let offset = 0; offset < events.length; offset += INSERT_BATCH_SIZE) {
-    const batch = events.slice(offset, offset + INSERT_BATCH_SIZE);
-    await db.insert(googleEvents).values(batch.map((event) => ({ ...event, linkId })));
-  }
+  await insertRows(
+    db,
+    googleEvents,
+    events.map((event) => ({ ...event, linkId })),
+  );
 }
 
 /** Any failure leaves the events of the last successful sync in place. */

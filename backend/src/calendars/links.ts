@@ -1,7 +1,8 @@
 import type { CalendarLink } from '@pora/core/api';
 import { toIsoInterval, type Interval } from '@pora/core/time';
-import { and, eq, or, sql } from 'drizzle-orm';
+import { and, eq, or } from 'drizzle-orm';
 import { getTimestamp, type AppContext, type UserContext } from '../context.ts';
+import { insertRows } from '../db/record-set.ts';
 import { busyIntervals, calendarLinks } from './tables.ts';
 
 const { id, ownerId, source, status, lastSyncAt, errorMessage } = calendarLinks;
@@ -32,9 +33,9 @@ export async function replaceBusyIntervals(
     .set({ status: 'active', errorMessage: null, lastSyncAt: getTimestamp(tx) })
     .where(eq(id, linkId));
   await tx.db.delete(busyIntervals).where(eq(busyIntervals.linkId, linkId));
-  // One JSON parameter avoids both the bind-parameter limit and building SQL per row.
-  await tx.db.insert(busyIntervals).select(sql`
-    select ${linkId}::uuid, "startAt", "endAt"
-    from json_to_recordset(${JSON.stringify(intervals.map(toIsoInterval))}::json)
-      as intervals("startAt" timestamptz, "endAt" timestamptz)`);
+  await insertRows(
+    tx.db,
+    busyIntervals,
+    intervals.map((interval) => ({ linkId, ...toIsoInterval(interval) })),
+  );
 }

@@ -36,8 +36,8 @@ export function toImportedEvent(
     ...timing,
     // Copies on two calendars share `iCalUID`, as do the instances of a recurring event.
     id: hash('sha1', `${String(event.iCalUID ?? event.id)}/${timing.startDate ?? timing.startAt}`),
-    // PostgreSQL text cannot hold NUL.
-    title: (event.summary ?? '').replaceAll('\0', ''),
+    // PostgreSQL text cannot hold NUL or an unpaired surrogate.
+    title: (event.summary ?? '').replace(/[\p{Cc}\p{Cs}]/gu, ' '),
     busy: event.transparency !== 'transparent' && event.eventType !== 'birthday',
   };
 }

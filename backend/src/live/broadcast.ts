@@ -29,5 +29,8 @@ export function publishChange(
   userIds: string[],
   topics: Topic[],
 ): Promise<void> {
-  return publishBroadcast(context, { userIds, message: { type: 'changed', topics } });
+  return publishBroadcast(context, {
+    userIds: [...new Set(userIds)],
+    message: { type: 'changed', topics },
+  });
 }

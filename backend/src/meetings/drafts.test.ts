@@ -8,6 +8,7 @@ const server = setUpTestServer();
 
 test('the query count of a search does not grow with the participants', async () => {
   const { anna, ben, cara } = await createTeam(server);
+  await server.context.availabilityChanges.flushUsers();
   const querySpy = vi.spyOn(server.context.pool, 'query');
   await searchTimes(anna, [ben]);
   const queryCountForOne = querySpy.mock.calls.length;

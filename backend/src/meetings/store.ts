@@ -4,6 +4,7 @@ import { toIsoInstant } from '@pora/core/time';
 import { and, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import type { UserContext } from '../context.ts';
 import { defineStatement, type Database } from '../db/database.ts';
+import { insertRows, toRecordSet } from '../db/record-set.ts';
 import { publishChange } from '../live/broadcast.ts';
 import { writeNotices } from '../notifications/outbox.ts';
 import { isActiveProfile, profiles } from '../profiles/tables.ts';
@@ -76,27 +77,33 @@ export async function loadMeeting(
   return { meeting: { ...meeting, participants }, draft };
 }
 
-/** Writes a transition's state and notices. The caller must hold the meeting's locks. */
-export async function saveTransition(
-  tx: UserContext,
-  { meeting, notices }: Transition,
-): Promise<void> {
-  const { id: meetingId, status, startAt, replacedById, remindedAt } = meeting;
+function listParticipantRows({ id: meetingId, startAt, participants }: Meeting) {
   if (startAt === null) throw new Error(`Transition of meeting ${meetingId} has no startAt`);
+  return participants.map((participant, sortIndex) => ({
+    ...participant,
+    meetingId,
+    startAt,
+    sortIndex,
+  }));
+}
 
-  await tx.db
-    .update(meetings)
-    .set({ status, startAt, replacedById, remindedAt, draft: null })
-    .where(eq(meetings.id, meetingId));
-  await tx.db.delete(meetingParticipants).where(eq(meetingParticipants.meetingId, meetingId));
-  await tx.db.insert(meetingParticipants).values(
-    meeting.participants.map((participant, sortIndex) => ({
-      ...participant,
-      meetingId,
-      startAt,
-      sortIndex,
-    })),
+/** Writes the transitions' states and notices. The caller must hold the meetings' locks. */
+export async function saveTransitions(tx: UserContext, transitions: Transition[]): Promise<void> {
+  const updated = transitions.map(({ meeting }) => meeting);
+  await tx.db.execute(sql`
+    with changed as (
+      update meetings
+      set status = next.status, start_at = next.start_at, replaced_by_id = next.replaced_by_id,
+        reminded_at = next.reminded_at, draft = null
+      from ${toRecordSet(meetings, updated)} as next
+      where meetings.id = next.id
+      returning meetings.id
+    )
+    delete from meeting_participants where meeting_id = any(array(select id from changed))`);
+  await insertRows(tx.db, meetingParticipants, updated.flatMap(listParticipantRows));
+  await writeNotices(
+    tx,
+    transitions.flatMap(({ notices }) => notices),
   );
-  await writeNotices(tx, notices);
-  await publishChange(tx, listParticipantIds(meeting), ['meetings']);
+  await publishChange(tx, updated.flatMap(listParticipantIds), ['meetings']);
 }

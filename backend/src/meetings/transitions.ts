@@ -12,7 +12,7 @@ import type { UserContext } from '../context.ts';
 import { runTransaction } from '../db/database.ts';
 import { loadClashes, loadParticipantCalendars } from './detail.ts';
 import { lockMeeting } from './locks.ts';
-import { saveTransition } from './store.ts';
+import { saveTransitions } from './store.ts';
 
 export function proposeMeeting(
   context: UserContext,
@@ -37,10 +37,10 @@ export function proposeMeeting(
     assertProposalFits(meeting, draft.suggestions, calendars, now);
     if (replaced) {
       const action = { type: 'replace', replacement: meeting } as const;
-      await saveTransition(tx, transitionMeeting({ meeting: replaced, actorId, now }, action));
+      await saveTransitions(tx, [transitionMeeting({ meeting: replaced, actorId, now }, action)]);
     }
     const clashNotices = createClashNotices(meeting, calendars, actorId);
-    await saveTransition(tx, { meeting, notices: [...notices, ...clashNotices] });
+    await saveTransitions(tx, [{ meeting, notices: [...notices, ...clashNotices] }]);
     return attachClashes(meeting, calendars, actorId, now);
   });
 }
@@ -60,7 +60,7 @@ export function applyMeetingAction(
     const calendars = await loadParticipantCalendars(tx, meeting);
     const clashNotices =
       action.type === 'respond' ? createClashNotices(meeting, calendars, actorId) : [];
-    await saveTransition(tx, { meeting, notices: [...notices, ...clashNotices] });
+    await saveTransitions(tx, [{ meeting, notices: [...notices, ...clashNotices] }]);
     return attachClashes(meeting, calendars, actorId, now);
   });
 }

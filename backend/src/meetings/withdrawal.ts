@@ -1,8 +1,8 @@
 import { transitionMeeting } from '@pora/core/meetings';
-import { and, eq, isNotNull } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull } from 'drizzle-orm';
 import type { UserContext } from '../context.ts';
 import { matchEndingAfter } from './lists.ts';
-import { loadMeeting, saveTransition } from './store.ts';
+import { meetingFields, saveTransitions } from './store.ts';
 import { meetingParticipants, meetings } from './tables.ts';
 
 /** Removes a deleted account from its future meetings and erases the titles that it wrote. */
@@ -17,10 +17,21 @@ export async function withdrawFromMeetings(tx: UserContext): Promise<void> {
     .where(and(eq(meetingParticipants.userId, actorId), matchEndingAfter(now)))
     .orderBy(meetings.id)
     .for('no key update', { of: meetings });
-  for (const { id } of futureMeetings) {
-    const { meeting } = await loadMeeting(tx, id);
-    await saveTransition(tx, transitionMeeting({ meeting, actorId, now }, { type: 'withdraw' }));
-  }
+  const lockedMeetings = await tx.db
+    .select(meetingFields)
+    .from(meetings)
+    .where(
+      inArray(
+        meetings.id,
+        futureMeetings.map(({ id }) => id),
+      ),
+    );
+  await saveTransitions(
+    tx,
+    lockedMeetings.map((meeting) =>
+      transitionMeeting({ meeting, actorId, now }, { type: 'withdraw' }),
+    ),
+  );
 
   const isOrganizer = eq(meetings.organizerId, actorId);
   await tx.db.delete(meetings).where(and(isOrganizer, isNotNull(meetings.draft)));

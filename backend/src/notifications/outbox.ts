@@ -1,6 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import type { NoticeKind } from '@pora/core/api';
 import type { NoticeDraft } from '@pora/core/notices';
+import { sql } from 'drizzle-orm';
 import { getTimestamp, type UserContext } from '../context.ts';
+import { toRecordSet } from '../db/record-set.ts';
 import { enqueueJobs } from '../jobs/queue.ts';
 import { publishChange } from '../live/broadcast.ts';
 import { notices } from './tables.ts';
@@ -9,12 +12,18 @@ import { notices } from './tables.ts';
 export async function writeNotices(tx: UserContext, drafts: NoticeDraft[]): Promise<void> {
   if (drafts.length === 0) return;
   const createdAt = getTimestamp(tx);
-  const written = await tx.db
-    .insert(notices)
-    .values(drafts.map((draft) => ({ ...draft, createdAt, lastAttemptAt: createdAt })))
-    // A unique index allows one clash notice per meeting and person.
-    .onConflictDoNothing()
-    .returning({ id: notices.id, recipientId: notices.recipientId });
+  const deliveryState = {
+    createdAt,
+    lastAttemptAt: createdAt,
+    attemptCount: 0,
+    pushedSessionIds: [],
+  };
+  const rows = drafts.map((draft) => ({ ...draft, ...deliveryState, id: randomUUID() }));
+  // A unique index allows one clash notice per meeting and person.
+  const { rows: written } = await tx.db.execute<{ id: string; recipientId: string }>(sql`
+    insert into ${notices} select * from ${toRecordSet(notices, rows)}
+    on conflict do nothing
+    returning id, recipient_id as "recipientId"`);
   await enqueueJobs(
     tx,
     'deliverNotice',

@@ -7,7 +7,7 @@ import {
 } from '@pora/dev/scenarios/meetings';
 import { createTeam, listEmailsTo } from '@pora/dev/scenarios/users';
 import { expect, test } from 'vitest';
-import { connectGoogleCalendar } from '../../test/google-consent.ts';
+import { connectGoogleCalendar } from '@pora/dev/scenarios/google-consent';
 import { setUpTestServer } from '../../test/test-server.ts';
 
 const server = setUpTestServer();
