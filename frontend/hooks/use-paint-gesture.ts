@@ -46,5 +46,5 @@ export function usePaintGesture({ tracker, viewport, scrollGesture, onPaint }: P
       finishStroke(wasCompleted);
     });
 
-  return Gesture.Race(pan, tap);
+  return Platform.OS === 'web' ? pan : Gesture.Race(pan, tap);
 }

@@ -1,18 +1,19 @@
 import { createRectangle, getMark, type Mark } from '@pora/core/availability';
-import { View } from 'react-native';
+import { StyleSheet, View, type Text } from 'react-native';
 import { useTranslation } from '@/context/appearance-context';
 import { useDayNames } from '@/hooks/use-day-names';
-import { useStore } from '@/hooks/use-store';
+import { useSelectionDisplay } from '@/hooks/use-selection-display';
 import { createStyleHook } from '@/hooks/use-styles';
 import { formatRectangle } from '@/locales/formatters';
 import type { GridViewport, StrokeTracker } from '@/services/availability/stroke';
+import { layout } from '@/styles/primitives';
 import { radii, spacing } from '@/styles/tokens';
 import { AppText } from '../ui/app-text';
 import { getRectangleFrame } from './geometry';
 import { MarkShape } from './mark-swatch';
 import { WEEKDAY_STRIP_HEIGHT } from './weekday-strip';
 
-// These two components are the only ones that render while a finger moves.
+// These two components are the only ones that change while a finger moves.
 
 const FINGER_CLEARANCE = 84;
 
@@ -28,13 +29,14 @@ export function SelectionRectangle({
   activeMark,
 }: OverlayProps & { activeMark: Mark }) {
   const styles = useStyles();
-  const selection = useStore(tracker.selection);
-  if (!selection) return null;
-  const frame = getRectangleFrame(createRectangle(selection.anchor, selection.corner), viewport);
-  return selection.isRange ? (
-    <MarkShape mark={activeMark} style={[styles.outline, frame]} />
-  ) : (
-    <View style={[styles.outline, frame]} />
+  const [ref, display] = useSelectionDisplay<View>(tracker, ({ anchor, corner }) => ({
+    frame: getRectangleFrame(createRectangle(anchor, corner), viewport),
+  }));
+  if (!display) return null;
+  return (
+    <View ref={ref} style={[styles.outline, display.frame]}>
+      {display.isRange && <MarkShape mark={activeMark} style={layout.fill} />}
+    </View>
   );
 }
 
@@ -43,26 +45,28 @@ export function SelectionLabel({ tracker, viewport, slots }: OverlayProps & { sl
   const { t } = useTranslation();
   const styles = useStyles();
   const dayNames = useDayNames('shortWeekday');
-  const selection = useStore(tracker.selection);
-  if (!selection) return <View aria-live="polite" style={styles.labelRow} />;
-
-  const { anchor, corner, isRange } = selection;
-  const range = formatRectangle(createRectangle(anchor, corner), dayNames);
-  const fingerY =
-    WEEKDAY_STRIP_HEIGHT + corner.rowIndex * viewport.rowHeight - viewport.getScrollOffset();
+  const [ref, display] = useSelectionDisplay<Text>(tracker, ({ anchor, corner, isRange }) => {
+    const range = formatRectangle(createRectangle(anchor, corner), dayNames);
+    const fingerY =
+      WEEKDAY_STRIP_HEIGHT + corner.rowIndex * viewport.rowHeight - viewport.getScrollOffset();
+    return {
+      frame: { top: Math.max(fingerY - FINGER_CLEARANCE, 0) },
+      text: isRange ? range : `${range}, ${t(`availability.marks.${getMark(slots, corner)}`)}`,
+    };
+  });
   return (
-    <View
-      aria-live="polite"
-      style={[
-        styles.labelRow,
-        { transform: [{ translateY: Math.max(fingerY - FINGER_CLEARANCE, 0) }] },
-      ]}
-    >
-      <View style={styles.label}>
-        <AppText variant="label" color="page" isCompact>
-          {isRange ? range : `${range}, ${t(`availability.marks.${getMark(slots, corner)}`)}`}
+    <View aria-live="polite" style={[StyleSheet.absoluteFill, styles.labelArea]}>
+      {display && (
+        <AppText
+          ref={ref}
+          variant="label"
+          color="page"
+          isCompact
+          style={[styles.label, display.frame]}
+        >
+          {display.text}
         </AppText>
-      </View>
+      )}
     </View>
   );
 }
@@ -70,22 +74,16 @@ export function SelectionLabel({ tracker, viewport, slots }: OverlayProps & { sl
 const useStyles = createStyleHook((colors) => ({
   outline: {
     borderWidth: 2,
-    borderStyle: 'solid',
+    borderRadius: radii.sm,
     borderColor: colors.text,
     pointerEvents: 'none',
   },
-  labelRow: {
-    position: 'absolute',
-    top: spacing.xxs,
-    left: 0,
-    right: 0,
-    alignItems: 'center',
-    pointerEvents: 'none',
-  },
+  labelArea: { alignItems: 'center', pointerEvents: 'none' },
   label: {
+    overflow: 'hidden',
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs + spacing.xxs,
-    borderRadius: radii.pill,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.md,
     backgroundColor: colors.text,
   },
 }));

@@ -1,7 +1,7 @@
 import { SLOTS_PER_DAY, type Mark, type MarkedWeek } from '@pora/core/availability';
 import type { WeekBlock } from '@pora/core/calendar';
 import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useGridViewport } from '@/hooks/use-grid-viewport';
 import { createStyleHook } from '@/hooks/use-styles';
@@ -26,7 +26,8 @@ export function WeekGrid({ week, blocks, zoomLevel = 0, painting }: WeekGridProp
   const styles = useStyles();
   const { viewport, scrollProps } = useGridViewport(zoomLevel);
   const [tracker] = useState(() => new StrokeTracker());
-  const [scrollGesture] = useState(() => Gesture.Native());
+  // A browser separates painting from scrolling through `touch-action` instead.
+  const [scrollGesture] = useState(() => Gesture.Native().enabled(Platform.OS !== 'web'));
   const scale = { width: viewport.width, rowHeight: viewport.rowHeight };
 
   const layers = (
