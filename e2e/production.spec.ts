@@ -1,9 +1,8 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { test as base, expect } from '@playwright/test';
 import { createPhonePage } from '@pora/dev/browser/pages';
 import { paintSlots } from '@pora/dev/browser/touch';
 import { createTemporaryDatabase } from '@pora/dev/server/databases';
+import { runNpmStart } from '@pora/dev/server/production';
 import { createCertificate } from '@pora/dev/stand-ins/certificate';
 import { findFreePort } from '@pora/dev/stand-ins/loopback';
 import { startSmtpInbox } from '@pora/dev/stand-ins/smtp-inbox';
@@ -28,27 +27,16 @@ const test = base.extend({
       findFreePort(),
     ]);
     const origin = `https://127.0.0.1:${port}`;
-    const env = {
-      ...process.env,
+    const server = await runNpmStart({
       DATABASE_URL: database.url,
       PUBLIC_URL: origin,
-      HOST: '127.0.0.1',
       PORT: String(port),
-      APP_SECRET: 's'.repeat(32),
       SMTP_URL: `smtp://127.0.0.1:${inbox.port}`,
-      MAIL_FROM: 'hello@pora.test',
       TLS_CERT_FILE: certificate.certFile,
       TLS_KEY_FILE: certificate.keyFile,
-    };
-    const server = spawn('npm', ['start'], { env, stdio: ['ignore', 'pipe', 'inherit'] });
-    let output = '';
-    server.stdout.on('data', (chunk) => (output += chunk));
-    await expect.poll(() => output, { timeout: 30_000 }).toContain('Listening');
-
+    });
     await provide({ origin, emails: inbox.emails, clock: { now: Date.now } });
-
-    server.kill('SIGTERM');
-    await once(server, 'close');
+    await server.stop();
     await Promise.all([database.drop(), inbox.stop(), certificate.deleteFiles()]);
   },
 });

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Page } from '@playwright/test';
 import { SLOTS_PER_DAY } from '@pora/core/availability';
 import { DAYS_PER_WEEK, parseMinuteOfDay, SLOT_MINUTES } from '@pora/core/time';
@@ -9,6 +10,7 @@ export interface Point {
 }
 
 const DRAG_STEP_COUNT = 8;
+const FRAME_MS = 16;
 
 /** The centre of a grid slot such as "Tue 10:00", in page coordinates. */
 export async function locateSlot(page: Page, slot: string): Promise<Point> {
@@ -35,14 +37,18 @@ export async function createFinger(page: Page) {
     pressAt: (point: Point) => dispatchTouch('touchStart', (position = point)),
     release: () => dispatchTouch('touchEnd'),
     cancel: () => dispatchTouch('touchCancel'),
+    /** Sends one move per display frame without waiting for the page, as a touch screen does. */
     async moveTo(target: Point, stepCount = DRAG_STEP_COUNT) {
+      const moves = [];
       for (let remaining = stepCount; remaining > 0; remaining--) {
         position = {
           x: position.x + (target.x - position.x) / remaining,
           y: position.y + (target.y - position.y) / remaining,
         };
-        await dispatchTouch('touchMove', position);
+        moves.push(dispatchTouch('touchMove', position));
+        await sleep(FRAME_MS);
       }
+      await Promise.all(moves);
     },
   };
 }

@@ -31,7 +31,7 @@ export function createLoopbackTransports(origin: string, certFile?: string) {
     ? { httpsAgent: new Agent({ ca: readFileSync(certFile), keepAlive: true }) }
     : { headers: PROXY_HEADERS };
   return (token: string | null) =>
-    createHttpTransport(origin, token, { ...defaults, proxy: false });
+    createHttpTransport(origin, token, { ...defaults, proxy: false, maxRedirects: 0 });
 }
 
 /** Starts the real backend on loopback with the stand-ins handed in. It starts no job worker. */
