@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { weekSchema } from './subjects/availability.ts';
 
-export const ERROR_STATUSES = {
+const ERROR_STATUSES = {
   invalid_input: 400,
   invalid_code: 400,
   undeliverable_address: 400,

@@ -9,7 +9,7 @@ import {
 } from '../time/index.ts';
 import type { ImportedEvent } from './imported-events.ts';
 
-export type ItemSource = 'meeting' | 'event' | 'google' | 'device';
+type ItemSource = 'meeting' | 'event' | 'google' | 'device';
 
 export interface CalendarItem extends Interval {
   id: string;

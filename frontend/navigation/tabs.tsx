@@ -1,12 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '@/context/appearance-context';
 import { AvailabilityScreen } from '@/screens/availability-screen';
 import { CalendarScreen } from '@/screens/calendar-screen';
 import { ContactsScreen } from '@/screens/contacts-screen';
 import { DashboardScreen } from '@/screens/dashboard-screen';
 import { MeetingsScreen } from '@/screens/meetings-screen';
-import { sizes } from '@/styles/tokens';
+import { sizes, spacing } from '@/styles/tokens';
 import type { TabRoutes } from '@/types/routes';
 import { TabBar } from './tab-bar';
 
@@ -14,6 +15,7 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function Tabs() {
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
   const isRail = useWindowDimensions().width >= sizes.railBreakpoint;
   return (
     <Tab.Navigator
@@ -22,6 +24,7 @@ export function Tabs() {
         title: t(`screens.${route.name}`),
         headerShown: false,
         tabBarPosition: isRail ? 'left' : 'bottom',
+        sceneStyle: isRail && { paddingBottom: Math.max(insets.bottom, spacing.md) },
       })}
     >
       <Tab.Screen name="Dashboard" component={DashboardScreen} />

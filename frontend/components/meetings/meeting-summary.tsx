@@ -1,7 +1,10 @@
 import { getMeetingInterval } from '@pora/core/meetings';
+import { formatTimeRange, getLocalDate } from '@pora/core/time';
 import { View } from 'react-native';
 import { useTranslation } from '@/context/appearance-context';
+import { useProfile } from '@/hooks/use-profile';
 import { useTimeFormatters } from '@/hooks/use-time';
+import { translateZoneCity } from '@/locales';
 import { formatProgress } from '@/locales/formatters';
 import { layout } from '@/styles/primitives';
 import { AppText } from '../ui/app-text';
@@ -9,8 +12,9 @@ import { useCardStyles } from '../ui/card';
 import { StatusTag, type MeetingProps } from './status-tag';
 
 export function MeetingSummary({ meeting }: MeetingProps) {
-  const { t } = useTranslation();
-  const { formatInterval } = useTimeFormatters();
+  const { t, locale } = useTranslation();
+  const { formatDay } = useTimeFormatters();
+  const { timeZone } = useProfile();
   const cardStyles = useCardStyles();
   const interval = getMeetingInterval(meeting);
   return (
@@ -24,7 +28,17 @@ export function MeetingSummary({ meeting }: MeetingProps) {
       <AppText role="heading" variant="display" color="onBrand" selectable>
         {meeting.title ?? t('meetings.untitled')}
       </AppText>
-      {interval && <AppText color="onBrand">{formatInterval(interval, 'long')}</AppText>}
+      {interval && (
+        <View>
+          <AppText color="onBrand">
+            {formatDay(getLocalDate(interval.start, timeZone), 'long')}
+          </AppText>
+          <AppText
+            variant="heading"
+            color="onBrand"
+          >{`${formatTimeRange(interval, timeZone)} · ${translateZoneCity(timeZone, locale)}`}</AppText>
+        </View>
+      )}
     </View>
   );
 }

@@ -27,10 +27,10 @@ const useStyles = createStyleHook((colors) => ({
   badge: {
     position: 'absolute',
     top: spacing.xxs,
-    left: '54%',
+    left: '50%',
     minWidth: 18,
     height: 18,
-    paddingHorizontal: spacing.xxs,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.pill,
     backgroundColor: colors.accent,
   },

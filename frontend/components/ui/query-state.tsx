@@ -7,7 +7,7 @@ import { isRefusal } from '@/services/query/client';
 import { spacing } from '@/styles/tokens';
 import { EmptyState } from './empty-state';
 
-export interface Query<Data> {
+interface Query<Data> {
   data: Data | undefined;
   error: Error | null;
   isPaused: boolean;

@@ -80,6 +80,13 @@ test('an edit survives a kill before its save is answered', async () => {
   ]);
 });
 
+test('an edit in storage format v1 is sent', async () => {
+  const edit = `{"sequence":1,"weekStart":"2027-01-18","timeZone":"UTC","patch":"${'PP'.padEnd(672, '.')}","isZoneChange":false}`;
+  storage.items.set(`pora.v1.account.${user.id}.edit.2027-01-18.1.nonce`, edit);
+  await startQueue();
+  expect(await readSlots()).toBe(createSlots('Mon 00:00-00:30 P'));
+});
+
 test.each([
   ['a timeout or a captive portal', new ConnectionError('No response'), 'offline'],
   ['a 429', new ApiError('rate_limited', ''), 'retrying'],

@@ -22,6 +22,7 @@ const PERSISTED_ENDPOINTS = [
   'listNotices',
   'listReceivedInvitations',
   'listSentInvitations',
+  'suggestTimes',
 ] as const satisfies EndpointName[];
 
 const keySchema = z.tuple([z.enum(PERSISTED_ENDPOINTS)], z.unknown());
