@@ -49,6 +49,8 @@ const config: ExpoConfig = {
       monochromeImage: getAssetPath('adaptive-icon'),
       backgroundColor: BRAND_COLOR,
     },
+    // Without these, Android 12 and later may deliver a reminder after its event has started.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM', 'android.permission.USE_EXACT_ALARM'],
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',

@@ -56,8 +56,8 @@ test.each(['{"truncated', '[null, 7]', '["{}"]'])(
 
 test('a screen that throws shows a way back', async () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
-  server.state.users.get(ben.id).profile.timeZone = 'Mars/Olympus';
-  await launchApp(createPhone(server, anna), `/contacts/${ben.id}`);
+  server.state.users.get(anna.id).weeks.get(NEXT_WEEK).timeZone = 'Mars/Olympus';
+  await launchApp(createPhone(server, anna), `/availability?week=${NEXT_WEEK}`);
   await pressControl('Go to Home');
   expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
   consoleError.mockRestore();

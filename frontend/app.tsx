@@ -24,12 +24,12 @@ import { layout } from '@/styles/primitives';
 void preventAutoHideAsync();
 
 function AccountScope() {
-  const { session, publicQueryClient, clearPendingLink } = useRuntime();
+  const { session, publicQueryClient, pendingLink } = useRuntime();
   const account = useStore(session.account);
   return (
     <QueryClientProvider key={account?.token} client={account?.queryClient ?? publicQueryClient}>
       <AccountContext value={account}>
-        <ErrorBoundary FallbackComponent={CrashScreen} onReset={clearPendingLink}>
+        <ErrorBoundary FallbackComponent={CrashScreen} onReset={pendingLink.clearUrl}>
           <SheetProvider>{account ? <SignedInNavigator /> : <SignedOutNavigator />}</SheetProvider>
         </ErrorBoundary>
       </AccountContext>

@@ -35,8 +35,15 @@ test('Android forbids cleartext', () => {
   expect(android.application[0].$['android:usesCleartextTraffic']).toBe('false');
 });
 
-test('Android asks only for the network, vibration and the calendar', () => {
+test('Android asks only for the network, vibration, exact reminders and the calendar', () => {
   const requested = android['uses-permission'].filter(({ $ }) => $['tools:node'] !== 'remove');
   const names = requested.map(({ $ }) => $['android:name'].replace('android.permission.', ''));
-  expect(names.sort()).toEqual(['INTERNET', 'READ_CALENDAR', 'VIBRATE', 'WRITE_CALENDAR']);
+  expect(names.sort()).toEqual([
+    'INTERNET',
+    'READ_CALENDAR',
+    'SCHEDULE_EXACT_ALARM',
+    'USE_EXACT_ALARM',
+    'VIBRATE',
+    'WRITE_CALENDAR',
+  ]);
 });

@@ -4,4 +4,4 @@ export * from './intervals.ts';
 export { listOffsetSpans } from './offsets.ts';
 export * from './units.ts';
 export * from './wall-time.ts';
-export { normalizeTimeZone } from './zones.ts';
+export { isSupportedTimeZone, normalizeTimeZone } from './zones.ts';

@@ -1,7 +1,14 @@
 /** [current, legacy] IANA names. Runtimes differ in which one they accept and report. */
 const RENAMED_ZONES: readonly (readonly [string, string])[] = [
+  ['Africa/Asmara', 'Africa/Asmera'],
   ['America/Argentina/Buenos_Aires', 'America/Buenos_Aires'],
+  ['America/Argentina/Catamarca', 'America/Catamarca'],
+  ['America/Argentina/Cordoba', 'America/Cordoba'],
+  ['America/Argentina/Jujuy', 'America/Jujuy'],
+  ['America/Argentina/Mendoza', 'America/Mendoza'],
+  ['America/Atikokan', 'America/Coral_Harbour'],
   ['America/Indiana/Indianapolis', 'America/Indianapolis'],
+  ['America/Kentucky/Louisville', 'America/Louisville'],
   ['America/Los_Angeles', 'US/Pacific'],
   ['America/Nuuk', 'America/Godthab'],
   ['Asia/Ho_Chi_Minh', 'Asia/Saigon'],
@@ -10,6 +17,9 @@ const RENAMED_ZONES: readonly (readonly [string, string])[] = [
   ['Asia/Yangon', 'Asia/Rangoon'],
   ['Atlantic/Faroe', 'Atlantic/Faeroe'],
   ['Europe/Kyiv', 'Europe/Kiev'],
+  ['Pacific/Chuuk', 'Pacific/Truk'],
+  ['Pacific/Kanton', 'Pacific/Enderbury'],
+  ['Pacific/Pohnpei', 'Pacific/Ponape'],
 ];
 
 // Excludes fixed offsets such as "+01:00", which only some runtimes accept.
@@ -58,4 +68,9 @@ export function findZone(name: string): Zone | null {
 /** Returns the canonical IANA name, or null if the runtime has no such zone. */
 export function normalizeTimeZone(name: string): string | null {
   return findZone(name.trim())?.name ?? null;
+}
+
+/** An older phone can lack a zone that another person's device has. */
+export function isSupportedTimeZone(name: string): boolean {
+  return findZone(name) !== null;
 }

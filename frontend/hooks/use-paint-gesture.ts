@@ -1,4 +1,4 @@
-import { selectionAsync } from 'expo-haptics';
+import { AndroidHaptics, performAndroidHapticsAsync, selectionAsync } from 'expo-haptics';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
 import { Gesture, type NativeGesture } from 'react-native-gesture-handler';
@@ -13,11 +13,18 @@ export interface PaintOptions {
   onPaint: (selection: Selection) => void;
 }
 
+/** On Android `selectionAsync` is a 50 ms vibration, which would run together during a drag. */
+function playHapticTick(): Promise<void> {
+  return Platform.OS === 'android'
+    ? performAndroidHapticsAsync(AndroidHaptics.Clock_Tick)
+    : selectionAsync();
+}
+
 export function usePaintGesture({ tracker, viewport, scrollGesture, onPaint }: PaintOptions) {
   useEffect(() => {
     // A browser can only vibrate, which is too strong to fire once per slot.
     if (Platform.OS === 'web') return;
-    return tracker.selection.subscribe((selection) => selection && void selectionAsync());
+    return tracker.selection.subscribe((selection) => selection && void playHapticTick());
   }, [tracker]);
 
   function finishStroke(wasCompleted: boolean): void {

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme, useTranslation } from '@/context/appearance-context';
+import { useSheets } from '@/context/sheet-context';
 import { LegalScreen } from '@/screens/legal-screen';
 import { spacing } from '@/styles/tokens';
 import type { StackRoutes } from '@/types/routes';
@@ -22,6 +23,7 @@ interface AppStackProps extends Pick<
 export function AppStack({ children, effects, ...containerProps }: AppStackProps) {
   const { t } = useTranslation();
   const { colors, scheme } = useTheme();
+  const { closeSheet } = useSheets();
   const insets = useSafeAreaInsets();
   const [isReady, setIsReady] = useState(false);
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
@@ -33,6 +35,7 @@ export function AppStack({ children, effects, ...containerProps }: AppStackProps
       documentTitle={{
         formatter: (options) => [options?.title, t('common.appName')].filter(Boolean).join(' · '),
       }}
+      onStateChange={closeSheet}
       onReady={() => setIsReady(true)}
     >
       <Stack.Navigator

@@ -1,13 +1,10 @@
 import { APP_SCHEME } from '@pora/core/api';
 import type { LinkingOptions } from '@react-navigation/native';
-import { getLinkingURL } from 'expo-linking';
 import type { StackRoutes } from '@/types/routes';
 
 export const linking: LinkingOptions<StackRoutes> = {
   // The system delivers https links only for the host that the build was associated with.
   prefixes: [`${APP_SCHEME}://`, 'https://*'],
-  // The latest link, not just the launch link, so that one opened during sign-in survives it.
-  getInitialURL: getLinkingURL,
   config: {
     initialRouteName: 'Tabs',
     screens: {

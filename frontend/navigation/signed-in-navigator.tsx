@@ -1,4 +1,5 @@
 import { AccountEffects } from '@/components/app/account-effects';
+import { useRuntime } from '@/context/runtime-context';
 import { AcceptInviteScreen } from '@/screens/accept-invite-screen';
 import { ContactDetailScreen } from '@/screens/contact-detail-screen';
 import { EventEditorScreen } from '@/screens/event-editor-screen';
@@ -17,8 +18,12 @@ import { HomeBar } from './top-bar';
 const TABS_OPTIONS = { header: () => <HomeBar />, contentStyle: null };
 
 export function SignedInNavigator() {
+  const { pendingLink } = useRuntime();
   return (
-    <AppStack linking={linking} effects={<AccountEffects />}>
+    <AppStack
+      linking={{ ...linking, getInitialURL: pendingLink.getUrl }}
+      effects={<AccountEffects />}
+    >
       <Stack.Screen name="Tabs" component={Tabs} options={TABS_OPTIONS} />
       <Stack.Screen name="NewMeeting" component={NewMeetingScreen} />
       <Stack.Screen name="Suggestions" component={SuggestionsScreen} />

@@ -2,7 +2,8 @@ import { createSlots, DAY_NAMES } from '@pora/dev/scenarios/marks';
 import { paintWeek } from '@pora/dev/scenarios/users';
 import { NEXT_WEEK } from '@pora/dev/stand-ins/clocks';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { selectionAsync } from 'expo-haptics';
+import { performAndroidHapticsAsync, selectionAsync } from 'expo-haptics';
+import { Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { sizes } from '@/styles/tokens';
@@ -63,7 +64,9 @@ describe('painting', () => {
   test('a drag gives one haptic tick per slot entered', async () => {
     await openGrid();
     await dragThrough(['Mon 09:00', 'Mon 09:15', 'Mon 09:15', 'Mon 09:30']);
-    expect(selectionAsync).toHaveBeenCalledTimes(3);
+    expect(
+      Platform.select({ ios: selectionAsync, android: performAndroidHapticsAsync }),
+    ).toHaveBeenCalledTimes(3);
   });
 
   test('shrinking the rectangle restores what was under it', async () => {

@@ -83,7 +83,7 @@ describe('Suggestions', () => {
     await pressControl(/11:00–12:00/);
     await pressControl('Send proposal');
     expect(getSummary()).toHaveTextContent(
-      /Pending1 of 2 confirmedKickoffTuesday, 19 January · 11:00–12:00/,
+      /Pending1 of 2 confirmedKickoffTuesday, 19 January11:00–12:00/,
     );
   });
 

@@ -122,11 +122,12 @@ describe('device calendar', () => {
     expect(await listOfferedHours()).toEqual([13, 14, 15]);
   });
 
-  test('a failed read keeps the uploaded busy time', async () => {
+  test('a failed read is reported and keeps the uploaded busy time', async () => {
     const phone = await enableDeviceCalendar();
     phone.deviceCalendar.listEvents.mockRejectedValue(new Error('Calendar store unavailable'));
     await returnToForeground(phone);
     await advanceTime(10_000);
+    expect(screen.getByText(/couldn’t be read/)).toBeVisible();
     expect(await listOfferedHours()).toEqual([13, 15]);
   });
 

@@ -1,5 +1,4 @@
-import { useLinkingURL } from 'expo-linking';
-import { useState } from 'react';
+import { useState, useSyncExternalStore } from 'react';
 import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Wordmark } from '@/components/app/wordmark';
@@ -19,8 +18,10 @@ import type { ScreenProps } from '@/types/routes';
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [timeZone, setTimeZone] = useState(useRuntime().getDeviceTimeZone);
-  const hasInvitation = useLinkingURL()?.includes('/invite/');
+  const { getDeviceTimeZone, pendingLink } = useRuntime();
+  const [timeZone, setTimeZone] = useState(getDeviceTimeZone);
+  const linkUrl = useSyncExternalStore(pendingLink.subscribe, pendingLink.getUrl);
+  const hasInvitation = linkUrl?.includes('/invite/');
   return (
     <SafeAreaView style={styles.screen}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>

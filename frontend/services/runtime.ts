@@ -1,7 +1,7 @@
 import { createApi, type Api } from '@pora/core/api';
 import { focusManager, onlineManager, type QueryClient } from '@tanstack/react-query';
 import { Session } from './account/session';
-import { restorePreferences, type Preferences } from './preferences';
+import { restorePreferences, updatePreferences, type Preferences } from './preferences';
 import { createQueryClient } from './query/client';
 import type { Services } from './services';
 import type { Store } from './store';
@@ -28,6 +28,8 @@ export async function startRuntime(services: Services): Promise<Runtime> {
 
   const session = new Session(services);
   const [preferences] = await Promise.all([restorePreferences(services), session.restoreAccount()]);
+  // One account's unsent theme or language must not be written to the next account's profile.
+  session.account.subscribe(() => updatePreferences(preferences, { isUnsynced: false }));
   const publicApi = createApi(services.createTransport(null));
   return { ...services, session, preferences, publicApi, publicQueryClient: createQueryClient() };
 }

@@ -8,6 +8,13 @@ import type { ReminderScheduler } from './reminders/reminder-scheduler';
 import type { DeviceStorage, ItemStorage } from './storage/storage';
 import type { Store, Unsubscribe } from './store';
 
+/** The link that the signed-in navigator opens when it next mounts. */
+export interface PendingLink {
+  getUrl: () => string | null;
+  clearUrl: () => void;
+  subscribe: (listener: () => void) => Unsubscribe;
+}
+
 /** The outside world, as an entry point hands it in. Null means that the platform lacks it. */
 export interface Services {
   clock: Clock;
@@ -20,8 +27,7 @@ export interface Services {
   getDeviceTimeZone: () => string | null;
   createTransport: (token: string | null) => ApiTransport;
   openSocket: (token: string, handlers: SocketHandlers) => Unsubscribe;
-  /** Forgets the link that the signed-in navigator would open when it next mounts. */
-  clearPendingLink: () => void;
+  pendingLink: PendingLink;
   authorizeWithGoogle: GoogleAuthorizer;
   shareText: ((text: string) => Promise<unknown>) | null;
   createPushService: ((api: Api) => PushService) | null;

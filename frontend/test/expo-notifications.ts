@@ -13,7 +13,9 @@ export function createNotificationsMock() {
     getDevicePushTokenAsync: jest.fn(),
     getLastNotificationResponse: jest.fn(),
     getPermissionsAsync: jest.fn(),
+    getPresentedNotificationsAsync: jest.fn(),
     scheduleNotificationAsync: jest.fn(),
+    setBadgeCountAsync: jest.fn(),
     setNotificationChannelAsync: jest.fn(),
     setNotificationHandler: jest.fn(),
   };

@@ -4,7 +4,6 @@ import { createTeam } from '@pora/dev/scenarios/users';
 import { createManualClock } from '@pora/dev/stand-ins/clocks';
 import { createMemoryPermission, createMemoryPushDevice } from '@pora/dev/stand-ins/memory-push';
 import { render } from '@testing-library/react-native';
-import { getLinkingURL } from 'expo-linking';
 import { App } from '@/app';
 import { ConnectionError } from '@/services/api/connection-error';
 import { getAccountKeys, STORAGE_KEYS } from '@/services/storage/keys';
@@ -44,7 +43,6 @@ export function createPhone(
       return server.createTransport(token)(name, request);
     },
     openSocket: server.openSocket,
-    clearPendingLink: () => getLinkingURL.mockReturnValue(null),
     authorizeWithGoogle: async () => ({ code: 'google-code', codeVerifier: 'v'.repeat(43) }),
     shareText: jest.fn(),
     createPushService: pushDevice.createPushService,
@@ -65,8 +63,9 @@ export function createPhone(
 }
 
 export async function launchApp(phone, path = '/') {
-  getLinkingURL.mockReturnValue(`https://pora.test${path}`);
-  render(<App services={phone} />);
+  const { getValue, setValue, subscribe } = createStore(`https://pora.test${path}`);
+  const pendingLink = { getUrl: getValue, clearUrl: () => setValue(null), subscribe };
+  render(<App services={{ ...phone, pendingLink }} />);
   await advanceTime();
   return phone;
 }

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import { useTranslation } from '@/context/appearance-context';
 import { SheetContext, type Confirmation } from '@/context/sheet-context';
 import { AppText } from '../ui/app-text';
@@ -45,7 +46,10 @@ interface SheetProviderProps {
 export function SheetProvider({ children }: SheetProviderProps) {
   const [sheet, setSheet] = useState<{ title: string; content: ReactNode } | null>(null);
   const closeSheet = () => setSheet(null);
-  const showSheet = (title: string, content: ReactNode) => setSheet({ title, content });
+  const showSheet = (title: string, content: ReactNode) => {
+    Keyboard.dismiss();
+    setSheet({ title, content });
+  };
   const askToConfirm = (confirmation: Confirmation) =>
     showSheet(confirmation.title, <ConfirmationContent {...confirmation} onClose={closeSheet} />);
 

@@ -2,6 +2,7 @@ import type { Mark } from '@pora/core/availability';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '@/context/appearance-context';
 import { useSheets } from '@/context/sheet-context';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { ZOOM_ROW_HEIGHTS } from '@/hooks/use-grid-viewport';
 import { useSaveStatus } from '@/hooks/use-save-status';
 import type { WeekEditor } from '@/hooks/use-week-editor';
@@ -24,11 +25,13 @@ const STATUS_ICONS = {
 function SaveIndicator() {
   const { t } = useTranslation();
   const status = useSaveStatus();
+  const text = t(`availability.status.${status}`);
+  useAnnouncement(status === 'saved' || status === 'saving' ? undefined : text);
   return (
     <View role="status" aria-live="polite" style={[layout.fill, styles.row, styles.indicator]}>
       <Icon {...STATUS_ICONS[status]} size={18} />
       <AppText variant="label" color={STATUS_ICONS[status].color} isCompact style={layout.shrink}>
-        {t(`availability.status.${status}`)}
+        {text}
       </AppText>
     </View>
   );

@@ -2,6 +2,7 @@ import { openSettings } from 'expo-linking';
 import { useTranslation } from '@/context/appearance-context';
 import { useRuntime } from '@/context/runtime-context';
 import { useCalendarLinks, useConnectGoogle } from '@/hooks/use-calendar-links';
+import { useDeviceEvents } from '@/hooks/use-calendar-sync';
 import { usePermission } from '@/hooks/use-permission';
 import { Banner } from '../ui/banner';
 
@@ -11,8 +12,16 @@ export function CalendarProblems() {
   const { googleLink, deviceLink } = useCalendarLinks();
   const { permission } = usePermission('calendar', useRuntime().deviceCalendar);
   const { mutate: connectGoogle, isPending } = useConnectGoogle();
+  const deviceRead = useDeviceEvents();
   return (
     <>
+      {deviceRead.isError && (
+        <Banner
+          tone="warning"
+          message={t('settings.deviceError')}
+          actions={[{ label: t('common.retry'), onPress: () => void deviceRead.refetch() }]}
+        />
+      )}
       {googleLink?.status === 'error' && (
         <Banner
           tone="warning"

@@ -1,5 +1,5 @@
 import type { Contact } from '@pora/core/api';
-import { formatTime } from '@pora/core/time';
+import { formatTime, isSupportedTimeZone } from '@pora/core/time';
 import { View } from 'react-native';
 import { useTranslation } from '@/context/appearance-context';
 import { useSheets } from '@/context/sheet-context';
@@ -23,6 +23,7 @@ export function ContactHeader({ contact: { id, displayName, timeZone } }: Contac
   const navigation = useStackNavigation();
   const openTab = useOpenTab();
   const now = useNow();
+  const city = translateZoneCity(timeZone, locale);
   const removal = useApiMutation({
     mutationFn: (api) => api.removeContact({ params: { id } }),
     topics: ['contacts'],
@@ -42,7 +43,7 @@ export function ContactHeader({ contact: { id, displayName, timeZone } }: Contac
       <RowCard>
         <ListRow
           title={displayName}
-          subtitle={`${translateZoneCity(timeZone, locale)} · ${formatTime(now, timeZone)}`}
+          subtitle={isSupportedTimeZone(timeZone) ? `${city} · ${formatTime(now, timeZone)}` : city}
           leading={<Avatar name={displayName} />}
         />
       </RowCard>

@@ -1,5 +1,11 @@
 import type { Person } from '@pora/core/api';
-import { formatDate, formatTime, getLocalDate, type Instant } from '@pora/core/time';
+import {
+  formatDate,
+  formatTime,
+  getLocalDate,
+  isSupportedTimeZone,
+  type Instant,
+} from '@pora/core/time';
 import { View } from 'react-native';
 import { useTranslation } from '@/context/appearance-context';
 import { useProfile } from '@/hooks/use-profile';
@@ -22,6 +28,7 @@ export function LocalTimes({ instant, people }: LocalTimesProps) {
     `${formatDate(getLocalDate(instant, timeZone), 'shortWeekday', locale)} ${formatTime(instant, timeZone)}`;
 
   return [...new Set(people.map(({ timeZone }) => timeZone))]
+    .filter(isSupportedTimeZone)
     .filter((timeZone) => formatWallTime(timeZone) !== formatWallTime(ownZone))
     .map((timeZone) => {
       const names = people

@@ -1,3 +1,4 @@
+import { isSupportedTimeZone } from '@pora/core/time';
 import { useState } from 'react';
 import { useTranslation } from '@/context/appearance-context';
 import { translateZoneCity } from '@/locales';
@@ -26,7 +27,7 @@ export function TimeZonePicker({ onSelect }: TimeZonePickerProps) {
   const [query, setQuery] = useState('');
   const formatCity = (timeZone: string) => translateZoneCity(timeZone, locale);
   const timeZones = query.trim()
-    ? searchTimeZones(query, formatCity).slice(0, MAX_RESULT_COUNT)
+    ? searchTimeZones(query, formatCity).slice(0, MAX_RESULT_COUNT).filter(isSupportedTimeZone)
     : COMMON_ZONES;
   return (
     <>

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '@/context/appearance-context';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { layout } from '@/styles/primitives';
 import { tones, type Tone } from '@/styles/themes';
 import { radii, spacing } from '@/styles/tokens';
@@ -17,6 +18,7 @@ interface BannerProps {
 export function Banner({ message, tone = 'info', icon, actions }: BannerProps) {
   const { colors } = useTheme();
   const { foreground, background } = tones[tone];
+  useAnnouncement(tone === 'danger' ? message : undefined);
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>
       <View style={layout.row}>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { createStyleHook } from '@/hooks/use-styles';
 import { layout } from '@/styles/primitives';
 import { radii, sizes, spacing, typography } from '@/styles/tokens';
@@ -11,6 +12,7 @@ export interface FieldProps {
 }
 
 export function Field({ label, error, children }: FieldProps & { children: ReactNode }) {
+  useAnnouncement(error);
   return (
     <View style={layout.tightStack}>
       <AppText variant="label" color="textMuted">

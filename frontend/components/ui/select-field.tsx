@@ -31,7 +31,7 @@ export function SelectField<Value>({
   const picker = (
     <Picker
       testID={`picker-${label}`}
-      aria-label={label}
+      accessibilityLabel={label}
       prompt={label}
       selectedValue={String(value)}
       onValueChange={(_value, index) => options[index] && onChange(options[index].value)}

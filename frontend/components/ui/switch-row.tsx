@@ -18,7 +18,7 @@ export function SwitchRow({ title, value, onChange }: SwitchRowProps) {
   const trackColor = { false: colors.controlBorder, true: colors.preferred };
   const toggle = (
     <Switch
-      aria-label={title}
+      accessibilityLabel={title}
       value={value}
       onValueChange={onChange}
       trackColor={trackColor}

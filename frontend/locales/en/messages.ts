@@ -362,6 +362,7 @@ export const messages = {
     device: 'Device calendar',
     deviceDisclosure:
       'Events stay on this phone. While blocking is on, Pora uploads only the start and end times of busy events.',
+    deviceError: 'The device calendar couldn’t be read, so its new events don’t block your time.',
     enable: 'Enable',
     permissionNeeded: 'Permission needed',
     blockFromBusy: 'Block my availability from busy calendar events',

@@ -377,6 +377,8 @@ export const messages: PolishMessages = {
     device: 'Kalendarz urządzenia',
     deviceDisclosure:
       'Wydarzenia zostają na tym telefonie. Gdy blokowanie jest włączone, Pora wysyła tylko godziny początku i końca zajętych terminów.',
+    deviceError:
+      'Nie udało się odczytać kalendarza urządzenia, więc nowe wydarzenia nie blokują terminów.',
     enable: 'Włącz',
     permissionNeeded: 'Wymagane uprawnienie',
     blockFromBusy: 'Blokuj moją dostępność, gdy termin w kalendarzu jest zajęty',

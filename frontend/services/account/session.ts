@@ -50,7 +50,7 @@ export class Session {
   async signOut(account: Account): Promise<void> {
     await this.revokeToken(account.token);
     await this.closeAccount(account, { keepEdits: false });
-    this.services.clearPendingLink();
+    this.services.pendingLink.clearUrl();
   }
 
   private async activateAccount(credentials: Credentials): Promise<void> {

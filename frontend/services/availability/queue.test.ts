@@ -101,6 +101,14 @@ test.each([
   expect(getStatus()).toBe('saved');
 });
 
+test('a flush resolves only after a conflict has been replayed and saved', async () => {
+  await paintWeek(user, ['Fri 09:00-10:00 O']);
+  const { queue, paintRange, getStatus } = await startQueue();
+  paintRange('Mon 09:00-10:00 P');
+  await queue.flushEdits();
+  expect(getStatus()).toBe('saved');
+});
+
 test('a retry waits for Retry-After', async () => {
   saveWeek.mockRejectedValueOnce(new ApiError('rate_limited', '', { retryAfterSeconds: 30 }));
   (await startQueue()).paintRange('Mon 09:00-10:00 P');

@@ -36,7 +36,7 @@ export class AvailabilityQueue {
   readonly failures = createStore<Readonly<Record<IsoDate, SaveFailure | undefined>>>({});
   readonly remoteUpdates = createEmitter<RemoteUpdate>();
   private readonly timers = new Map<IsoDate, ReturnType<typeof setTimeout>>();
-  private readonly weeksInFlight = new Set<IsoDate>();
+  private readonly savesInFlight = new Map<IsoDate, Promise<void>>();
   private isStopped = false;
 
   constructor(private readonly options: QueueOptions) {
@@ -61,7 +61,7 @@ export class AvailabilityQueue {
     this.scheduleSave(edit.weekStart, DEBOUNCE_MS);
   }
 
-  /** Sends every week now, skipping the debounce and any backoff. */
+  /** Sends every week now, and resolves once each is acknowledged or has failed. */
   async flushEdits(): Promise<void> {
     await this.log.reloadEdits();
     const weekStarts = new Set(this.log.edits.getValue().map(({ weekStart }) => weekStart));
@@ -93,22 +93,26 @@ export class AvailabilityQueue {
     );
   }
 
-  private async saveWeek(weekStart: IsoDate, failureCount: number): Promise<void> {
+  private saveWeek(weekStart: IsoDate, failureCount: number): Promise<void> {
     clearTimeout(this.timers.get(weekStart));
     this.timers.delete(weekStart);
-    // The request in flight schedules the next one when it settles.
-    if (this.weeksInFlight.has(weekStart)) return;
-    this.weeksInFlight.add(weekStart);
-    try {
+    const save =
+      this.savesInFlight.get(weekStart) ??
+      this.drainEdits(weekStart)
+        .catch((error: unknown) => this.handleFailure(weekStart, error, failureCount + 1))
+        .finally(() => this.savesInFlight.delete(weekStart));
+    this.savesInFlight.set(weekStart, save);
+    return save;
+  }
+
+  /** Repeats after a conflict or a new edit, unless that edit is still in its debounce. */
+  private async drainEdits(weekStart: IsoDate): Promise<void> {
+    const hasDueEdits = () =>
+      this.log.listEdits(weekStart).length > 0 && !this.timers.has(weekStart);
+    do {
       await this.sendEdits(weekStart);
       this.setFailure(weekStart, undefined);
-      const hasMoreEdits = this.log.listEdits(weekStart).length > 0;
-      if (hasMoreEdits && !this.timers.has(weekStart)) this.scheduleSave(weekStart, 0);
-    } catch (error) {
-      this.handleFailure(weekStart, error, failureCount + 1);
-    } finally {
-      this.weeksInFlight.delete(weekStart);
-    }
+    } while (!this.isStopped && hasDueEdits());
   }
 
   private handleFailure(weekStart: IsoDate, error: unknown, failureCount: number): void {

@@ -39,7 +39,8 @@ async function isDeclined(
   event: Calendar.ExpoCalendarEvent,
   ownerAccount: string | undefined,
 ): Promise<boolean> {
-  const attendees = await event.getAttendees();
+  // One event's unreadable attendees must not fail the whole read; that event then blocks.
+  const attendees = await event.getAttendees().catch(() => []);
   return attendees
     .filter(({ status }) => status === Calendar.AttendeeStatus.DECLINED)
     .some(

@@ -1,7 +1,16 @@
 import { GOOGLE_RETURN_PATH } from '@pora/core/api';
 import { createGoogleAuthorizer } from '../google-authorizer';
-import type { Services } from '../services';
+import type { PendingLink, Services } from '../services';
 import { createCommonServices } from './common-services';
+
+const addressBarLink: PendingLink = {
+  getUrl: () => location.href,
+  clearUrl: () => history.replaceState(null, '', '/'),
+  subscribe(listener) {
+    addEventListener('popstate', listener);
+    return () => removeEventListener('popstate', listener);
+  },
+};
 
 export function createBrowserServices(origin: string): Services {
   const common = createCommonServices(origin);
@@ -9,7 +18,7 @@ export function createBrowserServices(origin: string): Services {
   return {
     ...common,
     tokenStorage: common.storage,
-    clearPendingLink: () => history.replaceState(null, '', '/'),
+    pendingLink: addressBarLink,
     authorizeWithGoogle: createGoogleAuthorizer({ origin, client: 'web', returnUrl }),
     // navigator.share rejects when the user closes the share sheet, which is not a failure.
     shareText:

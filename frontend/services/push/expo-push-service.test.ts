@@ -66,6 +66,12 @@ test('ignores a push with an unknown payload', () => {
   expect(handler).not.toHaveBeenCalled();
 });
 
+test('clearing the badge does not dismiss a delivered reminder on Android', async () => {
+  Notifications.getPresentedNotificationsAsync.mockResolvedValue([createNotification('date')]);
+  await service.setBadgeCount(0);
+  expect(Notifications.setBadgeCountAsync).toHaveBeenCalledTimes(Platform.OS === 'android' ? 0 : 1);
+});
+
 test('reports a tap', () => {
   service.onNotification(handler);
   Notifications.addNotificationResponseReceivedListener.mock.lastCall[0]({

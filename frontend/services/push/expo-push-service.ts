@@ -6,8 +6,12 @@ import { toPermission } from '../permission';
 import type { Unsubscribe } from '../store';
 import type { IncomingPush, PushService } from './push-service';
 
-function isRemote({ request: { trigger } }: Notifications.Notification): boolean {
-  return trigger !== null && 'type' in trigger && trigger.type === 'push';
+function getTriggerType({ request: { trigger } }: Notifications.Notification): string | null {
+  return trigger !== null && 'type' in trigger ? trigger.type : null;
+}
+
+function isRemote(notification: Notifications.Notification): boolean {
+  return getTriggerType(notification) === 'push';
 }
 
 function toDevice({ type, data }: Notifications.DevicePushToken): Device {
@@ -56,7 +60,16 @@ export function createExpoPushService(api: Api): PushService {
     getDevice: () => Notifications.getDevicePushTokenAsync().then(toDevice),
     registerDevice: (token, platform) => api.registerDevice({ body: { token, platform } }),
     onNotification: subscribeToNotifications,
-    setBadgeCount: (count) => Notifications.setBadgeCountAsync(count),
+
+    async setBadgeCount(count) {
+      // On Android a count of 0 also dismisses every notification, delivered reminders included.
+      const presented =
+        Platform.OS === 'android' && count === 0
+          ? await Notifications.getPresentedNotificationsAsync()
+          : [];
+      const hasReminder = presented.some((notification) => getTriggerType(notification) === 'date');
+      if (!hasReminder) await Notifications.setBadgeCountAsync(count);
+    },
 
     async setChannelName(name) {
       if (Platform.OS !== 'android') return;
