@@ -162,6 +162,7 @@ CREATE TABLE "notices" (
 	"kind" text NOT NULL,
 	"subject_id" uuid NOT NULL,
 	"meeting_id" uuid,
+	"cause_id" uuid,
 	"created_at" timestamp with time zone NOT NULL,
 	"read_at" timestamp with time zone,
 	"attempt_count" integer DEFAULT 0 NOT NULL,
@@ -245,9 +246,9 @@ CREATE INDEX "meetings_replaces_index" ON "meetings" USING btree ("replaces_id")
 CREATE INDEX "meetings_replaced_by_index" ON "meetings" USING btree ("replaced_by_id") WHERE "meetings"."replaced_by_id" is not null;--> statement-breakpoint
 CREATE INDEX "device_tokens_user_index" ON "device_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "notices_recipient_index" ON "notices" USING btree ("recipient_id","created_at","id");--> statement-breakpoint
-CREATE INDEX "notices_meeting_index" ON "notices" USING btree ("meeting_id");--> statement-breakpoint
+CREATE INDEX "notices_meeting_index" ON "notices" USING btree ("meeting_id","subject_id");--> statement-breakpoint
 CREATE INDEX "notices_unread_index" ON "notices" USING btree ("recipient_id") WHERE "notices"."read_at" is null;--> statement-breakpoint
 CREATE INDEX "notices_undelivered_index" ON "notices" USING btree ("last_attempt_at") WHERE "notices"."delivered_at" is null;--> statement-breakpoint
-CREATE UNIQUE INDEX "notices_clash_key" ON "notices" USING btree ("meeting_id","subject_id") WHERE "notices"."kind" = 'clash';--> statement-breakpoint
+CREATE UNIQUE INDEX "notices_clash_key" ON "notices" USING btree ("meeting_id","subject_id","cause_id") WHERE "notices"."kind" = 'clash';--> statement-breakpoint
 CREATE UNIQUE INDEX "profiles_email_key" ON "profiles" USING btree ("email") WHERE "profiles"."deletion_requested_at" is null;--> statement-breakpoint
 CREATE INDEX "profiles_closed_index" ON "profiles" USING btree ("id") WHERE "profiles"."deletion_requested_at" is not null;

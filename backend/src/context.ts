@@ -8,7 +8,7 @@ import type { Mailer } from './mail/mailer.ts';
 import type { PushSender } from './notifications/push-sender.ts';
 import type { RateLimiter } from './rate-limits/limiter.ts';
 
-/** The outside world, as an entry point hands it in. */
+/** The external dependencies that an entry point injects. */
 export interface Adapters {
   clock: Clock;
   logger: Logger;
@@ -33,7 +33,7 @@ export interface UserContext extends AppContext {
   sessionId: string;
 }
 
-/** The handed-in clock's time plus `offsetMs`, in the format of instant columns. */
+/** The injected clock's time plus `offsetMs`, in the format of instant columns. */
 export function getTimestamp({ clock }: AppContext, offsetMs = 0): string {
   return toIsoInstant(clock.now() + offsetMs);
 }

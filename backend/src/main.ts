@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import type { Adapters } from './context.ts';
 import { createGoogleSdkClient } from './google/sdk-client.ts';
@@ -9,7 +8,6 @@ import { createGatewaySender } from './notifications/gateway-sender.ts';
 import { DEFAULT_RATE_LIMITS } from './rate-limits/limits.ts';
 import { startServer, type ServerConfig } from './server.ts';
 import { readSettings, type Settings } from './settings/settings.ts';
-import { describeStartupError } from './settings/startup-error.ts';
 
 function createAdapters(settings: Settings): Adapters {
   const { GOOGLE_CLIENT_ID: clientId, GOOGLE_CLIENT_SECRET: clientSecret } = settings;
@@ -48,12 +46,19 @@ function createServerConfig(settings: Settings): ServerConfig {
 
 async function serveUntilSignal(settings: Settings): Promise<void> {
   const adapters = createAdapters(settings);
+  const { logger } = adapters;
+  // graphile-worker does not await the query that records a job's result, so a database outage
+  // surfaces here. The sweep requeues that job.
+  process.on('unhandledRejection', (error) => logger.error({ error }, 'Unhandled rejection'));
+
   const server = await startServer(createServerConfig(settings), adapters);
   const worker = await startWorker(server.context);
-  adapters.logger.info({ host: settings.HOST, port: server.port }, 'Listening');
+  // The listeners stay attached because a process manager and npm may each send the signal.
+  const stopSignal = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
+  logger.info({ host: settings.HOST, port: server.port }, 'Listening');
 
-  await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
-  adapters.logger.info('Draining');
+  await Promise.race([stopSignal, worker.termination]);
+  logger.info('Draining');
   await worker.stop();
   await server.stop();
 }
@@ -61,6 +66,6 @@ async function serveUntilSignal(settings: Settings): Promise<void> {
 try {
   await serveUntilSignal(readSettings(process.env));
 } catch (error) {
-  console.error(describeStartupError(error));
+  console.error((error as Error).message);
   process.exit(1);
 }

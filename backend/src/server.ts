@@ -7,7 +7,7 @@ import { createApp, type SiteConfig } from './app.ts';
 import type { Adapters, AppContext } from './context.ts';
 import { openDatabase } from './db/database.ts';
 import { migrateDatabase } from './db/migrate.ts';
-import { drainServer } from './http/drain.ts';
+import { createDrainer } from './http/drain.ts';
 import { compileProxyList } from './http/security.ts';
 import { createTlsServer, type TlsFiles } from './http/tls-server.ts';
 import { createChangeBatcher } from './live/change-batcher.ts';
@@ -36,6 +36,14 @@ export interface RunningServer {
   stop: () => Promise<void>;
 }
 
+function rethrowWithPrefix(prefix: string) {
+  return (error: NodeJS.ErrnoException): never => {
+    // Drizzle wraps the driver's error, and a refused dual-stack connection has only a code.
+    const reason = error.cause instanceof Error ? error.cause.message : error.message || error.code;
+    throw new Error(`${prefix}: ${String(reason)}`, { cause: error });
+  };
+}
+
 function createContext(config: ServerConfig, adapters: Adapters): AppContext {
   const { publicUrl, appSecret } = config;
   const database = openDatabase(config.database, adapters.logger);
@@ -56,19 +64,24 @@ export async function startServer(
 ): Promise<RunningServer> {
   const server = config.tls ? createTlsServer(config.tls, adapters.logger) : createServer();
   const context = createContext(config, adapters);
-  await migrateDatabase(context.pool, MIGRATIONS_DIRECTORY);
+  await migrateDatabase(context.pool, MIGRATIONS_DIRECTORY).catch(
+    rethrowWithPrefix('Cannot open or migrate the database at DATABASE_URL'),
+  );
 
   const isProxy = compileProxyList(config.trustProxy);
   server.on('request', createApp(context, config, isProxy));
   const closeSockets = await attachSocketServer(server, context, isProxy);
-  await once(server.listen(config.port, config.host), 'listening');
+  const drainServer = createDrainer(server);
+  await once(server.listen(config.port, config.host), 'listening').catch(
+    rethrowWithPrefix('Cannot listen on HOST and PORT'),
+  );
 
   return {
     context,
     port: (server.address() as AddressInfo).port,
     async stop() {
       closeSockets();
-      await drainServer(server);
+      await drainServer();
       await context.availabilityChanges.flushUsers();
       await context.pool.end();
     },

@@ -25,7 +25,7 @@ export function setUpTestServer(config = {}) {
         'select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), run_at => now())',
       );
       const lockedBefore = await countLockedJobs();
-      await runOnce(createRunnerOptions(server.context));
+      await runOnce(createRunnerOptions(server.context, server.tasks));
       // runOnce resolves before it has recorded the last job's result.
       await vi.waitUntil(async () => (await countLockedJobs()) <= lockedBefore, {
         timeout: 10_000,

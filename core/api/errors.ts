@@ -75,7 +75,10 @@ export function assertNoFieldErrors(fields: FieldErrors): void {
 }
 
 /** Returns `value`, or throws `not_found` naming `resourceName`. */
-export function requireFound<Value>(value: Value | null | undefined, resourceName: string): Value {
+export function requireResource<Value>(
+  value: Value | null | undefined,
+  resourceName: string,
+): Value {
   if (value === null || value === undefined) {
     throw new ApiError('not_found', `${resourceName} not found`);
   }

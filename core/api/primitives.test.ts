@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { resolveLocale, titleSchema } from './index.ts';
+import { emailSchema, resolveLocale, titleSchema } from './index.ts';
 
 test.each([
   ['  Weekly \t sync\r\n', 'Weekly sync'],
@@ -21,4 +21,14 @@ test.each([
   ['pli', 'en'],
 ])('resolves language %s to %s', (tag, expected) => {
   expect(resolveLocale(tag)).toBe(expected);
+});
+
+test.each([
+  ["r&d.o'neil@example.test", true],
+  ['a@example.xn--p1ai', true],
+  ['pat@example', false],
+  ['pat..lee@example.test', false],
+  ['pat@example.test, eve@example.test', false],
+])('the address %j has validity %s', (address, expected) => {
+  expect(emailSchema.safeParse(address).success).toBe(expected);
 });

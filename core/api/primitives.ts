@@ -17,7 +17,16 @@ function isInDateRange(isoText: string): boolean {
 
 export const idSchema = z.guid().toLowerCase();
 export const localeSchema = z.enum(LOCALES);
-export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254)
+  .pipe(
+    z
+      .email({ pattern: z.regexes.html5Email })
+      .regex(/^[^.](?!.*\.\.).*@.+\.[a-z][\w-]+$/, 'Invalid email address'),
+  );
 
 export const dateSchema = z.iso.date().refine(isInDateRange, DATE_RANGE_MESSAGE);
 export const weekStartSchema = dateSchema.refine(

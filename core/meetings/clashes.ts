@@ -49,6 +49,30 @@ export function attachClashes(
   return { ...meeting, ownClashes, warnings: clashing.map(({ userId }) => ({ userId })) };
 }
 
+function createPersonClashNotices(meeting: Meeting, calendar: PersonCalendar): NoticeDraft[] {
+  const createNotice = (recipientId: string, meetingId: string, causeId: string): NoticeDraft => ({
+    kind: 'clash',
+    subjectId: calendar.id,
+    recipientId,
+    meetingId,
+    causeId,
+  });
+  const competitors = listCompetingCommitments(meeting, calendar);
+  if (competitors.length === 0) return [createNotice(meeting.organizerId, meeting.id, meeting.id)];
+
+  const notices = competitors.map(({ meetingId }) =>
+    createNotice(meeting.organizerId, meeting.id, meetingId),
+  );
+  // `meeting` is a clash for the other meetings only once the person has confirmed it.
+  if (getResponse(meeting, calendar.id) !== 'confirmed') return notices;
+  return [
+    ...notices,
+    ...competitors.map(({ organizerId, meetingId }) =>
+      createNotice(organizerId, meetingId, meeting.id),
+    ),
+  ];
+}
+
 /** Rechecks everyone after `actorId` confirmed, and warns each organizer concerned. */
 export function createClashNotices(
   meeting: Meeting,
@@ -57,19 +81,7 @@ export function createClashNotices(
 ): NoticeDraft[] {
   return calendars
     .filter((calendar) => listClashes(meeting, calendar).length > 0)
-    .flatMap((calendar) => {
-      const hasConfirmed = getResponse(meeting, calendar.id) === 'confirmed';
-      const affectedMeetings = [
-        { meetingId: meeting.id, organizerId: meeting.organizerId },
-        ...(hasConfirmed ? listCompetingCommitments(meeting, calendar) : []),
-      ];
-      return affectedMeetings.map(({ meetingId, organizerId }): NoticeDraft => ({
-        kind: 'clash',
-        recipientId: organizerId,
-        subjectId: calendar.id,
-        meetingId,
-      }));
-    })
+    .flatMap((calendar) => createPersonClashNotices(meeting, calendar))
     .filter(({ recipientId }) => recipientId !== actorId);
 }
 

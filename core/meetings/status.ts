@@ -6,6 +6,10 @@ export function getMeetingInterval({ startAt, durationMin }: Meeting): Interval 
   return startAt === null ? null : createInterval(startAt, durationMin);
 }
 
+export function hasStarted(meeting: Meeting, now: Instant): boolean {
+  return (getMeetingInterval(meeting)?.start ?? Infinity) <= now;
+}
+
 export function hasEnded(meeting: Meeting, now: Instant): boolean {
   return (getMeetingInterval(meeting)?.end ?? Infinity) <= now;
 }
@@ -18,10 +22,11 @@ export function isScheduled(meeting: Meeting, now: Instant): boolean {
 }
 
 export function isOpenForResponses(meeting: Meeting, now: Instant): boolean {
-  return meeting.status === 'pending' && now < (getMeetingInterval(meeting)?.start ?? 0);
+  return meeting.status === 'pending' && !hasStarted(meeting, now);
 }
 
-export function isReschedulable(meeting: Meeting, now: Instant): boolean {
+/** True while the meeting is scheduled, or declined and still able to be rescheduled. */
+export function isActive(meeting: Meeting, now: Instant): boolean {
   const isUnresolvedDecline =
     meeting.status === 'declined' && meeting.replacedById === null && !hasEnded(meeting, now);
   return isScheduled(meeting, now) || isUnresolvedDecline;
@@ -35,13 +40,16 @@ export function getResponse(meeting: Meeting, userId: string): Participant['resp
   return meeting.participants.find((participant) => participant.userId === userId)?.response;
 }
 
+/** Includes the organizer and omits deleted users. */
 export function listParticipantIds(meeting: Meeting): string[] {
-  return meeting.participants.map(({ userId }) => userId);
+  return meeting.participants
+    .filter(({ displayName }) => displayName !== null)
+    .map(({ userId }) => userId);
 }
 
 /** The list in which `userId` sees a proposed meeting. */
 export function getMeetingView(meeting: Meeting, userId: string, now: Instant): MeetingView {
-  if (!isReschedulable(meeting, now)) return 'history';
+  if (!isActive(meeting, now)) return 'history';
   if (meeting.status === 'confirmed' || meeting.status === 'declined') return meeting.status;
   const needsResponse =
     isOpenForResponses(meeting, now) && getResponse(meeting, userId) === 'pending';
@@ -51,13 +59,13 @@ export function getMeetingView(meeting: Meeting, userId: string, now: Instant): 
 export function getPermissions(meeting: Meeting, userId: string, now: Instant) {
   const isOrganizer = meeting.organizerId === userId;
   const isOpen = isOpenForResponses(meeting, now);
-  const isFinished = meeting.status !== 'draft' && !isReschedulable(meeting, now);
+  const isFinished = meeting.status !== 'draft' && !isActive(meeting, now);
   return {
     canConfirm: !isOrganizer && isOpen && getResponse(meeting, userId) !== 'confirmed',
     canDecline: !isOrganizer && isOpen,
     canRemind: isOrganizer && isOpen && !wasRecentlyReminded(meeting, now),
     canCancel: isOrganizer && isScheduled(meeting, now),
-    canReschedule: isOrganizer && isReschedulable(meeting, now),
+    canReschedule: isOrganizer && isActive(meeting, now),
     canScheduleAgain: isFinished && meeting.replacedById === null,
   };
 }

@@ -3,9 +3,9 @@ import type { NoticeDraft } from '../notices/index.ts';
 import { toIsoInstant, type Instant } from '../time/index.ts';
 import {
   getResponse,
-  hasEnded,
+  hasStarted,
   isOpenForResponses,
-  isReschedulable,
+  isActive,
   isScheduled,
   listParticipantIds,
   wasRecentlyReminded,
@@ -54,7 +54,7 @@ export function assertEditableDraft({ meeting, actorId }: TransitionInput): void
 
 export function assertReschedulable({ meeting, actorId, now }: TransitionInput): void {
   assertOrganizer(meeting, actorId);
-  assertState(isReschedulable(meeting, now), meeting, 'reschedule');
+  assertState(isActive(meeting, now), meeting, 'reschedule');
 }
 
 function createNotices(
@@ -160,15 +160,12 @@ function applyReplacement(input: TransitionInput, replacement: Meeting): Transit
 
 function applyWithdrawal(input: TransitionInput): Transition {
   const { meeting, actorId, now } = input;
-  if (actorId === meeting.organizerId) {
-    if (!isReschedulable(meeting, now)) return { meeting, notices: [] };
-    return setOutcome(input, 'cancelled');
-  }
-  if (hasEnded(meeting, now)) return { meeting, notices: [] };
+  if (!isActive(meeting, now)) return { meeting, notices: [] };
+  if (actorId === meeting.organizerId) return setOutcome(input, 'cancelled');
+  if (hasStarted(meeting, now)) return { meeting, notices: [] };
 
   const participants = meeting.participants.filter(({ userId }) => userId !== actorId);
   const updated = { ...meeting, participants };
-  if (!isScheduled(meeting, now)) return { meeting: updated, notices: [] };
   if (participants.length === 1) return setOutcome({ ...input, meeting: updated }, 'cancelled');
   if (meeting.status === 'pending' && hasEveryoneConfirmed(updated)) {
     return setOutcome({ ...input, meeting: updated }, 'confirmed');

@@ -7,6 +7,8 @@ export interface NoticeDraft {
   /** The person whom the notice is about. */
   subjectId: string;
   meetingId: string | null;
+  /** For a clash: the competing meeting, or `meetingId` for any other cause. Never sent to a client. */
+  causeId?: string;
 }
 
 type NoticeToggle = Extract<keyof Profile, `notify${string}`>;
@@ -45,7 +47,10 @@ export function shouldDeliverNotice(
 ): boolean {
   const currentStatuses = CURRENT_STATUSES_BY_KIND[kind];
   const isObsolete = meetingStatus && currentStatuses && !currentStatuses.includes(meetingStatus);
-  return recipient[TOGGLES_BY_KIND[kind]] && !isObsolete;
+  // A move is also an outcome, because it cancels the earlier time.
+  const isEnabled =
+    recipient[TOGGLES_BY_KIND[kind]] || (kind === 'moved' && recipient.notifyOutcomes);
+  return isEnabled && !isObsolete;
 }
 
 /** Invitations have their own email, so their notices need no fallback. */

@@ -70,6 +70,7 @@ describe('normalizeTimeZone', () => {
     ['Europe/Kyiv', 'Europe/Kyiv'],
     ['UTC', 'UTC'],
     ['GMT+1', null],
+    ['BST', null],
     ['+01:00', null],
     ['Mars/Olympus', null],
     ['', null],

@@ -22,8 +22,8 @@ const RENAMED_ZONES: readonly (readonly [string, string])[] = [
   ['Pacific/Pohnpei', 'Pacific/Ponape'],
 ];
 
-// Excludes fixed offsets such as "+01:00", which only some runtimes accept.
-const ZONE_NAME_PATTERN = /^[a-z][\w+\-/]{1,63}$/i;
+// Excludes offsets such as "+01:00" and abbreviations such as "BST", which Node reads as Dhaka.
+const ZONE_NAME_PATTERN = /^(UTC|GMT|(?!SystemV)[a-z]+\/[\w+\-/]{2,50})$/i;
 
 interface Zone {
   name: string;

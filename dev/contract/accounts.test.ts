@@ -1,5 +1,10 @@
 import { expect, test } from 'vitest';
-import { confirmMeeting, proposeMeeting, readMeeting } from '../scenarios/meetings.ts';
+import {
+  confirmMeeting,
+  declineMeeting,
+  proposeMeeting,
+  readMeeting,
+} from '../scenarios/meetings.ts';
 import { createTeam, readLatestCode, signIn } from '../scenarios/users.ts';
 import { describeContract } from './backends.ts';
 
@@ -90,6 +95,25 @@ describeContract((server) => {
       status: 'confirmed',
       participants: [{ userId: anna.id }, { userId: ben.id }],
     });
+  });
+
+  test("a participant's deletion leaves a meeting in progress as it is", async () => {
+    const { anna, ben } = await createTeam(server);
+    const meeting = await confirmMeeting(ben, await proposeMeeting(anna, [ben]));
+    server.clock.setTime(meeting.startAt);
+    await ben.api.requestDeletion();
+    await server.runJobs();
+    expect(await readMeeting(anna, meeting)).toMatchObject({
+      status: 'confirmed',
+      participants: [{}, { displayName: null }],
+    });
+  });
+
+  test('a declined meeting is cancelled when only its organizer is left', async () => {
+    const { anna, ben } = await createTeam(server);
+    const meeting = await declineMeeting(ben, await proposeMeeting(anna, [ben]));
+    await ben.api.requestDeletion();
+    expect((await readMeeting(anna, meeting)).status).toBe('cancelled');
   });
 
   test('signing in after a deletion starts a new account', async () => {

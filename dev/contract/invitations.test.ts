@@ -97,6 +97,12 @@ describeContract((server) => {
     expect((await ben.api.listReceivedInvitations({ query: {} })).items).toEqual([]);
   });
 
+  test('inviting an address twice keeps one invitation', async () => {
+    await inviteByEmail(ben);
+    await inviteByEmail(ben);
+    expect(await ben.api.getBadges()).toMatchObject({ pendingInvitationCount: 1 });
+  });
+
   test('removing a contact ends visibility in both directions', async () => {
     await connectUsers(anna, ben);
     await ben.api.removeContact({ params: { id: anna.id } });

@@ -7,7 +7,7 @@ import {
   readMeeting,
   searchTimes,
 } from '../scenarios/meetings.ts';
-import { createTeam, paintWeek } from '../scenarios/users.ts';
+import { connectUsers, createTeam, paintWeek } from '../scenarios/users.ts';
 import { describeContract } from './backends.ts';
 
 const TUESDAY_10 = '2027-01-19T09:00:00.000Z';
@@ -100,6 +100,18 @@ describeContract((server) => {
 
     test('other participants get no warnings', async () => {
       expect(await readMeeting(cara, meeting)).not.toHaveProperty('warnings');
+    });
+
+    test('a later double booking warns the organizer again', async () => {
+      await confirmMeeting(cara, meeting);
+      await paintWeek(ben, ['Tue 10:00-11:00 P']);
+      await connectUsers(cara, ben);
+      await confirmMeeting(ben, await proposeMeeting(cara, [ben]));
+      await confirmMeeting(ben, meeting);
+      const { items } = await anna.api.listNotices({ query: {} });
+      expect(
+        items.filter(({ kind, subjectId }) => kind === 'clash' && subjectId === ben.id),
+      ).toHaveLength(2);
     });
 
     test('confirming succeeds and warns the organizer once', async () => {

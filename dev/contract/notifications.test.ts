@@ -67,6 +67,13 @@ describeContract((server) => {
     });
   });
 
+  test('a move is pushed to someone who wants only outcomes', async () => {
+    await ben.api.updateProfile({ body: { notifyProposals: false } });
+    const receivePushes = await registerPhone(ben);
+    await proposeMeeting(anna, [ben], { replacesId: (await proposeMeeting(anna, [ben])).id });
+    expect(await receivePushes()).toMatchObject([{ title: 'Meeting moved' }]);
+  });
+
   test('a push token ends with its sign-in', async () => {
     const receivePushes = await registerPhone(ben);
     await ben.api.signOut();

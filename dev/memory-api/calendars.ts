@@ -1,5 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { ApiError, requireFound, type calendarEndpoints, type CalendarLink } from '@pora/core/api';
+import {
+  ApiError,
+  requireResource,
+  type calendarEndpoints,
+  type CalendarLink,
+} from '@pora/core/api';
 import {
   createInterval,
   hasOverlap,
@@ -23,7 +28,7 @@ function createLink(ownerId: string, source: CalendarLink['source']): CalendarLi
 }
 
 function syncGoogleCalendar({ user, now }: SignedInCaller): CalendarLink {
-  const google = requireFound(user.google, 'Google calendar link');
+  const google = requireResource(user.google, 'Google calendar link');
   if (google.account.isRevoked) {
     google.link = { ...google.link, status: 'error', errorMessage: 'Reconnect Google' };
   } else {

@@ -1,4 +1,4 @@
-import { requireFound, type contactEndpoints } from '@pora/core/api';
+import { requireResource, type contactEndpoints } from '@pora/core/api';
 import { projectSchedule } from '@pora/core/availability';
 import { AVAILABILITY_REQUEST_INTERVAL_MS } from '@pora/core/notices';
 import { toEffectiveSchedule } from '@pora/core/scheduling';
@@ -9,7 +9,7 @@ import type { Handlers, SignedInCaller } from './state.ts';
 import { assertContacts, getCalendar } from './timelines.ts';
 
 function wasRecentlyAsked({ state, userId, now }: SignedInCaller, contactId: string): boolean {
-  return requireFound(state.users.get(contactId), 'Contact')
+  return requireResource(state.users.get(contactId), 'Contact')
     .notices.filter(({ kind, subjectId }) => kind === 'availabilityRequest' && subjectId === userId)
     .some(({ createdAt }) => now - Date.parse(createdAt) < AVAILABILITY_REQUEST_INTERVAL_MS);
 }
@@ -19,14 +19,14 @@ export const contactHandlers: Handlers<typeof contactEndpoints> = {
     const contacts = [...user.connections]
       .filter(([, { removedAt }]) => removedAt === null)
       .map(([id, { createdAt }]) => ({
-        ...requireFound(state.users.get(id), 'Contact').profile,
+        ...requireResource(state.users.get(id), 'Contact').profile,
         connectedAt: createdAt,
       }));
     return paginate(contacts, query, 'asc', ({ connectedAt, id }) => [connectedAt, id]);
   },
 
   removeContact({ state, user, userId, now }, { params }) {
-    requireFound(user.connections.get(params.id), 'Contact').removedAt = toIsoInstant(now);
+    requireResource(user.connections.get(params.id), 'Contact').removedAt = toIsoInstant(now);
     publishChange(state, [userId, params.id], ['contacts']);
   },
 

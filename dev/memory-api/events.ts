@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
-  requireFound,
+  requireResource,
   type eventEndpoints,
   type EventFields,
   type PersonalEvent,
@@ -11,7 +11,7 @@ import { paginate } from './pagination.ts';
 import type { Handlers, SignedInCaller } from './state.ts';
 
 function getEvent({ user }: SignedInCaller, eventId: string): PersonalEvent {
-  return requireFound(user.events.get(eventId), 'Event');
+  return requireResource(user.events.get(eventId), 'Event');
 }
 
 function storeEvent(

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { emailTemplates } from '@pora/backend/mail/templates';
-import { ApiError, requireFound, type invitationEndpoints } from '@pora/core/api';
+import { ApiError, requireResource, type invitationEndpoints } from '@pora/core/api';
 import { assertAcceptable, getInvitationStatus, getInvitationTerms } from '@pora/core/invitations';
 import { toIsoInstant } from '@pora/core/time';
 import { publishChange, writePersonalNotice } from './notifications.ts';
@@ -9,7 +9,7 @@ import { createAcceptance, getInviter, listReceivedInvitations } from './receive
 import { findUserByEmail, PUBLIC_URL, type Handlers, type SignedInCaller } from './state.ts';
 
 function getAcceptable(caller: SignedInCaller, token: string) {
-  const invitation = requireFound(caller.state.invitationsByToken.get(token), 'Invitation');
+  const invitation = requireResource(caller.state.invitationsByToken.get(token), 'Invitation');
   assertAcceptable(createAcceptance(caller, invitation));
   return { invitation, inviter: getInviter(caller.state, invitation) };
 }
@@ -32,11 +32,16 @@ export const invitationHandlers: Handlers<typeof invitationEndpoints> = {
     const terms = getInvitationTerms(body, caller.now);
     if (terms.email === caller.user.profile.email)
       throw new ApiError('own_invite', "`email` is the caller's");
-    const token = randomUUID().replaceAll('-', '');
+    const renewed = [...caller.state.invitationsByToken.values()]
+      .filter(
+        ({ inviterId, email }) => inviterId === caller.userId && email && email === terms.email,
+      )
+      .find((previous) => getInvitationStatus(previous, caller.now) === 'active');
+    const token = renewed?.token ?? randomUUID().replaceAll('-', '');
     const url = `${PUBLIC_URL}/invite/${token}`;
     const invitation = {
       ...terms,
-      id: randomUUID(),
+      id: renewed?.id ?? randomUUID(),
       inviterId: caller.userId,
       token,
       url,
@@ -81,7 +86,7 @@ export const invitationHandlers: Handlers<typeof invitationEndpoints> = {
   },
 
   declineInvitation({ state, user }, { params }) {
-    const invitation = requireFound(state.invitationsByToken.get(params.token), 'Invitation');
+    const invitation = requireResource(state.invitationsByToken.get(params.token), 'Invitation');
     if (invitation.email === user.profile.email) invitation.isDeclined = true;
   },
 
@@ -89,6 +94,6 @@ export const invitationHandlers: Handlers<typeof invitationEndpoints> = {
     const invitation = [...state.invitationsByToken.values()].find(
       ({ id, inviterId }) => id === params.id && inviterId === userId,
     );
-    requireFound(invitation, 'Invitation').revokedAt = toIsoInstant(now);
+    requireResource(invitation, 'Invitation').revokedAt = toIsoInstant(now);
   },
 };

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
-  requireFound,
+  requireResource,
   type Meeting,
   type meetingEndpoints,
   type schedulingEndpoints,
@@ -25,10 +25,12 @@ import type { Handlers, SignedInCaller } from './state.ts';
 import { assertContacts, getCalendar, listProposedMeetings } from './timelines.ts';
 
 function loadInput({ state, userId, now }: SignedInCaller, meetingId: string) {
-  const meeting = requireFound(state.meetings.get(meetingId), 'Meeting');
+  const meeting = requireResource(state.meetings.get(meetingId), 'Meeting');
   const viewerIds =
-    meeting.status === 'draft' ? [meeting.organizerId] : listParticipantIds(meeting);
-  requireFound(
+    meeting.status === 'draft'
+      ? [meeting.organizerId]
+      : meeting.participants.map((participant) => participant.userId);
+  requireResource(
     viewerIds.find((id) => id === userId),
     'Meeting',
   );

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
-  requireFound,
+  requireResource,
   type Notice,
   type NoticeKind,
   type notificationEndpoints,
@@ -51,9 +51,9 @@ export function publishChange(state: State, userIds: string[], topics: Topic[]):
 }
 
 export function writeNotice({ state, now }: Caller, draft: NoticeDraft): void {
-  const recipient = requireFound(state.users.get(draft.recipientId), 'Recipient');
-  const isSameNotice = ({ kind, meetingId, subjectId }: NoticeDraft) =>
-    kind === draft.kind && meetingId === draft.meetingId && subjectId === draft.subjectId;
+  const recipient = requireResource(state.users.get(draft.recipientId), 'Recipient');
+  const isSameNotice = ({ causeId, meetingId, subjectId }: NoticeDraft) =>
+    causeId === draft.causeId && meetingId === draft.meetingId && subjectId === draft.subjectId;
   if (draft.kind === 'clash' && recipient.notices.some(isSameNotice)) return;
 
   const stored = { ...draft, id: randomUUID(), createdAt: toIsoInstant(now), readAt: null };

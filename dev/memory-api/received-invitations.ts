@@ -1,9 +1,9 @@
-import { requireFound } from '@pora/core/api';
+import { requireResource } from '@pora/core/api';
 import { findAcceptanceError } from '@pora/core/invitations';
 import type { MemoryInvitation, MemoryUser, SignedInCaller, State } from './state.ts';
 
 export function getInviter(state: State, invitation: MemoryInvitation): MemoryUser {
-  return requireFound(state.users.get(invitation.inviterId), 'Inviter');
+  return requireResource(state.users.get(invitation.inviterId), 'Inviter');
 }
 
 export function createAcceptance(

@@ -1,4 +1,4 @@
-import { ApiError, requireFound, type Meeting } from '@pora/core/api';
+import { ApiError, requireResource, type Meeting } from '@pora/core/api';
 import { getResponse } from '@pora/core/meetings';
 import type { PersonCalendar } from '@pora/core/scheduling';
 import { createInterval, parseInterval } from '@pora/core/time';
@@ -24,7 +24,7 @@ export function listScheduledMeetings(state: State, userId: string): ProposedMee
 }
 
 export function getCalendar(state: State, userId: string): PersonCalendar {
-  const user = requireFound(state.users.get(userId), 'Profile');
+  const user = requireResource(state.users.get(userId), 'Profile');
   const { displayName, timeZone, blockFromBusy } = user.profile;
   const personalBusy = [...user.events.values()]
     .filter(({ kind }) => kind !== 'reminder')

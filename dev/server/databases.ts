@@ -46,6 +46,8 @@ export async function createTemporaryDatabase() {
   return {
     url: await ensureDatabase(name),
     drop: () => runStatement(`drop database ${name} with (force)`),
+    setConnectionsAllowed: (isAllowed: boolean) =>
+      runStatement(`alter database ${name} allow_connections ${String(isAllowed)}`),
     terminateConnections: () =>
       runStatement('select pg_terminate_backend(pid) from pg_stat_activity where datname = $1', [
         name,

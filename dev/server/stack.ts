@@ -34,7 +34,7 @@ export function createLoopbackTransports(origin: string, certFile?: string) {
     createHttpTransport(origin, token, { ...defaults, proxy: false, maxRedirects: 0 });
 }
 
-/** Starts the real backend on loopback with the stand-ins handed in. It starts no job worker. */
+/** Starts the real backend on loopback with the stand-ins injected. It starts no job worker. */
 export async function startStack(options: StackOptions) {
   const config: ServerConfig = {
     database: parseDatabaseUrl(options.databaseUrl),

@@ -6,7 +6,7 @@ import { createQueryClient } from './query/client';
 import type { Services } from './services';
 import type { Store } from './store';
 
-/** The handed-in services plus the state that outlives a sign-in. */
+/** The injected services plus the state that outlives a sign-in. */
 export interface Runtime extends Services {
   session: Session;
   preferences: Store<Preferences>;

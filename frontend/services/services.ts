@@ -15,7 +15,7 @@ export interface PendingLink {
   subscribe: (listener: () => void) => Unsubscribe;
 }
 
-/** The outside world, as an entry point hands it in. Null means that the platform lacks it. */
+/** The external dependencies that an entry point injects. Null means that the platform lacks it. */
 export interface Services {
   clock: Clock;
   storage: DeviceStorage;

@@ -57,3 +57,10 @@ test('a mail outage is reported to the caller', async () => {
   vi.spyOn(server.context.mailer, 'sendEmail').mockRejectedValue(new Error('Connection refused'));
   await expect(requestCode()).rejects.toMatchObject({ code: 'mail_unavailable' });
 });
+
+test('a failed resend leaves the previous code valid', async () => {
+  const { email, code, submitCode } = await requestCode();
+  vi.spyOn(server.context.mailer, 'sendEmail').mockRejectedValue(new Error('Connection refused'));
+  await Promise.allSettled([server.publicApi.requestEmailCode({ body: { email } })]);
+  await expect(submitCode(code)).resolves.toHaveProperty('token');
+});

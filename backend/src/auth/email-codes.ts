@@ -29,13 +29,6 @@ export async function sendEmailCode(
   await context.rateLimiter.consumePoint('codeByEmail', email);
 
   const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
-  const expiresAt = getTimestamp(context, CODE_LIFETIME_MS);
-  const row = { ...hashCredentials(context, email, code), attemptCount: 0, expiresAt };
-  await context.db
-    .insert(emailCodes)
-    .values(row)
-    .onConflictDoUpdate({ target: emailCodes.emailHash, set: row });
-
   try {
     await context.mailer.sendEmail({ to: email, ...emailTemplates[locale].renderSignInCode(code) });
   } catch (error) {
@@ -48,9 +41,17 @@ export async function sendEmailCode(
     }
     throw new ApiError('mail_unavailable', 'The mail server did not accept the message');
   }
+
+  // Stored after the send, so that a failed resend leaves the previous code valid.
+  const expiresAt = getTimestamp(context, CODE_LIFETIME_MS);
+  const row = { ...hashCredentials(context, email, code), attemptCount: 0, expiresAt };
+  await context.db
+    .insert(emailCodes)
+    .values(row)
+    .onConflictDoUpdate({ target: emailCodes.emailHash, set: row });
 }
 
-/** One atomic update counts the attempt and, on a match, uses up all remaining attempts. */
+/** One atomic update counts the attempt and, on a match, sets `attemptCount` to `MAX_ATTEMPTS`. */
 export async function consumeEmailCode(
   context: AppContext,
   email: string,

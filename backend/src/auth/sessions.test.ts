@@ -31,3 +31,21 @@ test("the sweep deletes an idle session's push token", async () => {
   await server.tasks.deleteExpiredRows();
   expect(await server.runQuery('select token from device_tokens')).toEqual([]);
 });
+
+test.each(['registerDevice', 'linkDeviceCalendar'])(
+  '%s racing a sign-out succeeds or is 401',
+  async (endpointName) => {
+    const users = await Promise.all(Array.from({ length: 10 }, () => signIn(server)));
+    const races = users.map(({ api, id }) =>
+      Promise.all([
+        api.signOut(),
+        api[endpointName]({ body: { token: id, platform: 'ios' } }).then(
+          () => null,
+          ({ status }) => status,
+        ),
+      ]),
+    );
+    const failureStatuses = (await Promise.all(races)).map(([, status]) => status);
+    expect(failureStatuses.filter((status) => status && status !== 401)).toEqual([]);
+  },
+);

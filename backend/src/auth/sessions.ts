@@ -1,10 +1,11 @@
 import { hash } from 'node:crypto';
-import type { Credentials, Profile } from '@pora/core/api';
+import { ApiError, type Credentials, type Profile } from '@pora/core/api';
 import { DAY_MS, HOUR_MS } from '@pora/core/time';
 import { and, eq, lte, sql, type SQL } from 'drizzle-orm';
 import { getTimestamp, type AppContext, type UserContext } from '../context.ts';
 import { defineStatement, runTransaction } from '../db/database.ts';
 import { publishBroadcast } from '../live/broadcast.ts';
+import { lockProfiles } from '../profiles/profiles.ts';
 import { isActiveProfile, profiles } from '../profiles/tables.ts';
 import { generateToken } from '../secrets.ts';
 import { sessions } from './tables.ts';
@@ -61,7 +62,18 @@ async function deleteSessions(context: AppContext, condition: SQL): Promise<void
 }
 
 export function deleteCurrentSession(context: UserContext): Promise<void> {
-  return runTransaction(context, (tx) => deleteSessions(tx, eq(sessions.id, tx.sessionId)));
+  return runTransaction(context, async (tx) => {
+    await lockSession(tx);
+    await deleteSessions(tx, eq(sessions.id, tx.sessionId));
+  });
+}
+
+/** Keeps the caller's session from ending until the transaction does, or throws if it has ended. */
+export async function lockSession(tx: UserContext): Promise<Profile> {
+  const profile = await lockProfiles(tx);
+  const [session] = await tx.db.select().from(sessions).where(eq(sessions.id, tx.sessionId));
+  if (!session) throw new ApiError('unauthorized', 'The session ended during the request');
+  return profile;
 }
 
 export function deleteAllSessions(context: UserContext): Promise<void> {

@@ -1,23 +1,22 @@
 import { ApiError, type CalendarLink } from '@pora/core/api';
 import { mergeIntervals, parseInterval, type IsoInterval } from '@pora/core/time';
 import { eq, inArray } from 'drizzle-orm';
+import { lockSession } from '../auth/sessions.ts';
 import type { UserContext } from '../context.ts';
 import { getOnlyRow, runTransaction } from '../db/database.ts';
-import { lockProfiles } from '../profiles/profiles.ts';
 import { linkFields, matchLinks, replaceBusyIntervals } from './links.ts';
 import { busyIntervals, calendarLinks } from './tables.ts';
 
-export async function linkDeviceCalendar({
-  db,
-  user,
-  sessionId,
-}: UserContext): Promise<CalendarLink> {
-  const rows = await db
-    .insert(calendarLinks)
-    .values({ ownerId: user.id, source: 'device', sessionId })
-    .onConflictDoUpdate({ target: calendarLinks.sessionId, set: { status: 'active' } })
-    .returning(linkFields);
-  return getOnlyRow(rows);
+export function linkDeviceCalendar(context: UserContext): Promise<CalendarLink> {
+  return runTransaction(context, async (tx) => {
+    await lockSession(tx);
+    const rows = await tx.db
+      .insert(calendarLinks)
+      .values({ ownerId: tx.user.id, source: 'device', sessionId: tx.sessionId })
+      .onConflictDoUpdate({ target: calendarLinks.sessionId, set: { status: 'active' } })
+      .returning(linkFields);
+    return getOnlyRow(rows);
+  });
 }
 
 export async function unlinkDeviceCalendar({ db, sessionId }: UserContext): Promise<void> {
@@ -30,7 +29,7 @@ export async function replaceDeviceBusy(
 ): Promise<void> {
   await context.rateLimiter.consumePoint('calendarSync', context.user.id);
   await runTransaction(context, async (tx) => {
-    const { blockFromBusy } = await lockProfiles(tx);
+    const { blockFromBusy } = await lockSession(tx);
     const [link] = await tx.db
       .select()
       .from(calendarLinks)

@@ -153,6 +153,13 @@ test('disconnecting revokes the grant', async () => {
   expect(listGrantTokens()).toEqual([]);
 });
 
+test('connecting another Google account revokes the first', async () => {
+  await connectGoogleCalendar(server, ben);
+  await connectGoogleCalendar(server, { ...ben, email: 'second@example.test' });
+  await server.runJobs();
+  expect(listGrantTokens()).toEqual([]);
+});
+
 test('the refresh token is encrypted at rest', async () => {
   await connectGoogleCalendar(server, ben);
   expect(await server.dumpTables()).not.toMatch(new RegExp(listGrantTokens().join('|')));

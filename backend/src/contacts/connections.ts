@@ -1,7 +1,7 @@
 import {
   ApiError,
   createPage,
-  requireFound,
+  requireResource,
   type Contact,
   type Page,
   type PageQuery,
@@ -103,7 +103,7 @@ export function removeContact(context: UserContext, contactId: string): Promise<
       .set({ removedAt: getTimestamp(tx) })
       .where(and(matchPair(tx.user.id, contactId), isNull(connections.removedAt)))
       .returning();
-    requireFound(removed, 'Contact');
+    requireResource(removed, 'Contact');
     await publishChange(tx, [tx.user.id, contactId], ['contacts']);
   });
 }

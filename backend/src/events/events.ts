@@ -1,6 +1,6 @@
 import {
   createPage,
-  requireFound,
+  requireResource,
   type EventFields,
   type Page,
   type ParsedRequest,
@@ -21,7 +21,7 @@ function matchOwnEvent(context: UserContext, eventId: string) {
 }
 
 async function publishWrite(context: UserContext, rows: PersonalEvent[]): Promise<PersonalEvent> {
-  const event = requireFound(rows[0], 'Event');
+  const event = requireResource(rows[0], 'Event');
   await publishChange(context, [event.ownerId], ['events']);
   return event;
 }
@@ -52,7 +52,7 @@ export async function getEvent(context: UserContext, eventId: string): Promise<P
     .select()
     .from(personalEvents)
     .where(matchOwnEvent(context, eventId));
-  return requireFound(event, 'Event');
+  return requireResource(event, 'Event');
 }
 
 /** A retry with the same `id` updates the event that the first attempt created. */

@@ -1,4 +1,4 @@
-import { requireFound, type GoogleAuthorization, type GoogleGrant } from '@pora/core/api';
+import { requireResource, type GoogleAuthorization, type GoogleGrant } from '@pora/core/api';
 import type { ImportedEvent } from '@pora/core/calendar';
 import type { Interval } from '@pora/core/time';
 
@@ -16,11 +16,13 @@ export interface GoogleClient {
   exchangeForIdToken: (grant: GoogleGrant) => Promise<string>;
   exchangeForRefreshToken: (grant: GoogleGrant) => Promise<string>;
   verifyIdToken: (idToken: string) => Promise<GoogleIdentity>;
-  /** Reads every calendar that the user owns. Rejects with `google_refused` for a dead token. */
+  /** Reads every calendar that the user owns. Rejects with `google_refused` for a revoked token. */
   listEvents: (refreshToken: string, window: Interval) => Promise<ImportedEvent[]>;
+  /** The ID of the account's primary calendar, or null if Google refuses the token. */
+  findAccountId: (refreshToken: string) => Promise<string | null>;
   revokeToken: (refreshToken: string) => Promise<void>;
 }
 
 export function requireGoogle({ google }: { google: GoogleClient | null }): GoogleClient {
-  return requireFound(google, 'Google configuration');
+  return requireResource(google, 'Google configuration');
 }

@@ -58,6 +58,17 @@ function createOAuthClient(config: GoogleSdkConfig): OAuth2Client {
   });
 }
 
+function createCalendarClient(config: GoogleSdkConfig, refreshToken: string) {
+  const auth = createOAuthClient(config);
+  auth.setCredentials({ refresh_token: refreshToken });
+  return calendar({
+    version: 'v3',
+    auth,
+    rootUrl: config.calendarRootUrl,
+    timeout: REQUEST_TIMEOUT_MS,
+  });
+}
+
 export function createGoogleSdkClient(config: GoogleSdkConfig): GoogleClient {
   // Shared for its certificate cache. It never holds a user's credentials.
   const oauth = createOAuthClient(config);
@@ -103,17 +114,18 @@ export function createGoogleSdkClient(config: GoogleSdkConfig): GoogleClient {
       }
     },
 
-    listEvents(refreshToken, window) {
-      const auth = createOAuthClient(config);
-      auth.setCredentials({ refresh_token: refreshToken });
-      const client = calendar({
-        version: 'v3',
-        auth,
-        rootUrl: config.calendarRootUrl,
-        timeout: REQUEST_TIMEOUT_MS,
-      });
-      return readOwnedCalendars(client, window).catch(rethrowAsApiError);
-    },
+    listEvents: (refreshToken, window) =>
+      readOwnedCalendars(createCalendarClient(config, refreshToken), window).catch(
+        rethrowAsApiError,
+      ),
+
+    findAccountId: (refreshToken) =>
+      createCalendarClient(config, refreshToken)
+        .calendarList.get({ calendarId: 'primary' })
+        .then(
+          ({ data }) => data.id ?? null,
+          (error: unknown) => (isRefusal(error) ? null : rethrowAsApiError(error)),
+        ),
 
     async revokeToken(refreshToken) {
       await oauth.revokeToken(refreshToken).catch((error: unknown) => {

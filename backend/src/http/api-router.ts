@@ -17,7 +17,8 @@ import type { Routes } from './handlers.ts';
 
 type UntypedHandler = (context: AppContext, request: RawRequest) => unknown;
 
-const parseJsonBody = json({ limit: LIMITS.bodyBytes, inflate: false });
+// Every content type is parsed, because a skipped body would be validated as an empty one.
+const parseJsonBody = json({ type: () => true, limit: LIMITS.bodyBytes, inflate: false });
 
 async function createUserContext(context: AppContext, request: Request): Promise<UserContext> {
   const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];

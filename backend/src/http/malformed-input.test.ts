@@ -104,3 +104,13 @@ test('a path with invalid percent-encoding is invalid input', async () => {
   });
   expect([response.status, (await response.json()).error.code]).toEqual([400, 'invalid_input']);
 });
+
+test('a form-encoded body is invalid input, not an empty update', async () => {
+  const headers = { 'content-type': 'application/x-www-form-urlencoded' };
+  const response = await server.sendRequest('PATCH', '/me', {
+    token: fixture.owner.token,
+    headers,
+    body: 'theme=dark',
+  });
+  expect(response.status).toBe(400);
+});

@@ -2,7 +2,6 @@ import { readFileSync, unwatchFile, watchFile } from 'node:fs';
 import { createServer, type Server, type ServerOptions } from 'node:https';
 import { SECOND_MS } from '@pora/core/time';
 import type { Logger } from 'pino';
-import { SettingsError } from '../settings/settings.ts';
 
 export interface TlsFiles {
   certFile: string;
@@ -27,7 +26,7 @@ function loadCertificate(server: Server, files: TlsFiles): boolean {
 export function createTlsServer(files: TlsFiles, logger: Logger): Server {
   const server = createServer();
   if (!loadCertificate(server, files)) {
-    throw new SettingsError('TLS_CERT_FILE and TLS_KEY_FILE must hold a matching PEM pair');
+    throw new Error('TLS_CERT_FILE and TLS_KEY_FILE must hold a matching PEM pair');
   }
 
   function reloadCertificate(): void {

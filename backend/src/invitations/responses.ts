@@ -1,4 +1,4 @@
-import { requireFound, type Contact } from '@pora/core/api';
+import { requireResource, type Contact } from '@pora/core/api';
 import { assertAcceptable } from '@pora/core/invitations';
 import { eq } from 'drizzle-orm';
 import { createConnection, findConnection } from '../contacts/connections.ts';
@@ -18,7 +18,7 @@ async function lookUpToken({ db, user, rateLimiter }: UserContext, token: string
     .from(invitations)
     .innerJoin(profiles, eq(profiles.id, invitations.inviterId))
     .where(eq(invitations.token, token));
-  return requireFound(row, 'Invitation');
+  return requireResource(row, 'Invitation');
 }
 
 async function assertCallerCanAccept(
@@ -49,7 +49,7 @@ export async function acceptInvitation(context: UserContext, token: string): Pro
       .from(invitations)
       .where(eq(invitations.token, token))
       .for('no key update');
-    const invitation = requireFound(row, 'Invitation');
+    const invitation = requireResource(row, 'Invitation');
     await assertCallerCanAccept(tx, invitation);
 
     await tx.db

@@ -1,7 +1,7 @@
 import {
   ApiError,
   createPage,
-  requireFound,
+  requireResource,
   type Invitation,
   type InvitationRequest,
   type Page,
@@ -49,6 +49,30 @@ async function listAddresseeIds(tx: UserContext, email: string | null): Promise<
   return connection?.removedAt === null ? [] : [addressee.id];
 }
 
+/** Inviting an address again renews its active invitation instead of adding a second one. */
+async function storeInvitation(
+  tx: UserContext,
+  terms: ReturnType<typeof getInvitationTerms>,
+): Promise<InvitationRow> {
+  const inviterId = tx.user.id;
+  if (terms.email) {
+    const [renewed] = await tx.db
+      .update(invitations)
+      .set({ ...terms, declinedAt: null, emailedAt: null })
+      .where(
+        and(
+          eq(invitations.inviterId, inviterId),
+          eq(invitations.email, terms.email),
+          matchActiveInvitation(terms.createdAt),
+        ),
+      )
+      .returning();
+    if (renewed) return renewed;
+  }
+  const values = { ...terms, inviterId, token: generateToken(TOKEN_BYTES) };
+  return getOnlyRow(await tx.db.insert(invitations).values(values).returning());
+}
+
 /** The response is the same whether or not `request.email` has an account. */
 export async function createInvitation(
   context: UserContext,
@@ -64,8 +88,7 @@ export async function createInvitation(
 
   return runTransaction(context, async (tx) => {
     await lockProfiles(tx);
-    const values = { ...terms, inviterId: tx.user.id, token: generateToken(TOKEN_BYTES) };
-    const row = getOnlyRow(await tx.db.insert(invitations).values(values).returning());
+    const row = await storeInvitation(tx, terms);
     if (row.email) await enqueueJobs(tx, 'sendInvitationEmail', [{ id: row.id }]);
 
     const addresseeIds = await listAddresseeIds(tx, row.email);
@@ -104,7 +127,7 @@ export function revokeInvitation(context: UserContext, invitationId: string): Pr
       .set({ revokedAt: getTimestamp(tx) })
       .where(and(eq(invitations.id, invitationId), eq(invitations.inviterId, tx.user.id)))
       .returning();
-    const addresseeIds = await listAddresseeIds(tx, requireFound(row, 'Invitation').email);
+    const addresseeIds = await listAddresseeIds(tx, requireResource(row, 'Invitation').email);
     await publishChange(tx, [tx.user.id, ...addresseeIds], ['contacts']);
   });
 }

@@ -4,6 +4,7 @@ import type { DatabaseContext } from '../db/database.ts';
 /** `id` is the row that the job is about. Payloads never hold addresses, names or titles. */
 export interface JobPayloads {
   deliverNotice: { id: string };
+  emailNotice: { id: string };
   sendInvitationEmail: { id: string };
   syncGoogleLink: { id: string };
   revokeGoogleAccess: { id: string; ownerId: string; encryptedRefreshToken: string };

@@ -1,11 +1,11 @@
 import { deleteExpiredCodes } from '../auth/email-codes.ts';
 import { deleteIdleSessions } from '../auth/sessions.ts';
-import { revokeGoogleAccess } from '../calendars/google-link.ts';
+import { revokeGoogleAccess } from '../calendars/google-revocation.ts';
 import { enqueueStaleGoogleSyncs, syncGoogleLink } from '../calendars/google-sync.ts';
 import type { AppContext } from '../context.ts';
 import { requeueUnsentInvitations, sendInvitationEmail } from '../invitations/email.ts';
 import { deleteOldDrafts } from '../meetings/drafts.ts';
-import { deliverNotice, requeueStalledNotices } from '../notifications/delivery.ts';
+import { deliverNotice, emailNotice, requeueStalledNotices } from '../notifications/delivery.ts';
 import { eraseProfile, requeueErasures } from '../profiles/deletion.ts';
 import type { JobPayloads } from './queue.ts';
 
@@ -22,6 +22,7 @@ export const CRONTAB = `
 export function createTasks(context: AppContext): Tasks {
   return {
     deliverNotice: ({ id }) => deliverNotice(context, id),
+    emailNotice: ({ id }) => emailNotice(context, id),
     sendInvitationEmail: ({ id }) => sendInvitationEmail(context, id),
     syncGoogleLink: ({ id }) => syncGoogleLink(context, id),
     revokeGoogleAccess: (payload) => revokeGoogleAccess(context, payload),

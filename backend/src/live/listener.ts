@@ -20,33 +20,33 @@ export async function listenForBroadcasts(
   let reconnectTimer: NodeJS.Timeout | undefined;
   let isStopped = false;
 
-  function disconnect(): void {
+  function releaseClient(): void {
     clearTimeout(reconnectTimer);
     activeClient?.release(true);
     activeClient = null;
   }
 
   function scheduleReconnect(): void {
-    disconnect();
+    releaseClient();
     if (isStopped) return;
     reconnectTimer = setTimeout(
-      () => void connect().then(onReconnect, scheduleReconnect),
+      () => void connectClient().then(onReconnect, scheduleReconnect),
       RECONNECT_DELAY_MS,
     );
   }
 
-  async function connect(): Promise<void> {
+  async function connectClient(): Promise<void> {
     const client = await pool.connect();
     activeClient = client;
-    if (isStopped) return disconnect();
+    if (isStopped) return releaseClient();
     client.once('error', scheduleReconnect);
     client.on('notification', ({ payload = '' }) => onBroadcast(JSON.parse(payload) as Broadcast));
     await client.query(`listen ${BROADCAST_CHANNEL}`);
   }
 
-  await connect();
+  await connectClient();
   return () => {
     isStopped = true;
-    disconnect();
+    releaseClient();
   };
 }

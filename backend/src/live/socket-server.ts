@@ -31,7 +31,7 @@ function rejectUnencryptedUpgrade(connection: Duplex): void {
   );
 }
 
-/** Pings detect a dead client. The heartbeat message does the same for browsers, which hide pings. */
+/** Pings detect an unresponsive client. The heartbeat message does the same for browsers, which hide pings. */
 function startHeartbeat(socket: WebSocket): void {
   let isAwaitingPong = false;
   const timer = setInterval(() => {

@@ -7,7 +7,7 @@ type Content = Omit<Email, 'to'>;
 interface Templates {
   renderSignInCode: (code: string) => Content;
   renderInvitation: (inviterName: string, url: string) => Content;
-  renderNotice: (message: PushMessage, url: string) => Content;
+  renderNotice: (message: PushMessage, url: string, timeZone: string) => Content;
 }
 
 function createContent(subject: string, paragraphs: string[]): Content {
@@ -27,11 +27,11 @@ export const emailTemplates: Record<Locale, Templates> = {
         url,
         'The link works once and expires in 14 days. Nothing is shared until you accept.',
       ]),
-    renderNotice: ({ title, body }, url) =>
+    renderNotice: ({ title, body }, url, timeZone) =>
       createContent(`Pora: ${title}`, [
         body,
         url,
-        "You can turn these emails off in Pora's Settings.",
+        `Times are in your time zone, ${timeZone}. You can turn these emails off in Pora's Settings.`,
       ]),
   },
   pl: {
@@ -46,11 +46,11 @@ export const emailTemplates: Record<Locale, Templates> = {
         url,
         'Link jest jednorazowy i wygasa po 14 dniach. Dopóki nie przyjmiesz zaproszenia, niczego nie udostępniamy.',
       ]),
-    renderNotice: ({ title, body }, url) =>
+    renderNotice: ({ title, body }, url, timeZone) =>
       createContent(`Pora: ${title}`, [
         body,
         url,
-        'Te wiadomości możesz wyłączyć w ustawieniach aplikacji Pora.',
+        `Godziny podajemy w Twojej strefie czasowej (${timeZone}). Te wiadomości możesz wyłączyć w ustawieniach aplikacji Pora.`,
       ]),
   },
 };

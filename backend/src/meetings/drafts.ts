@@ -3,9 +3,11 @@ import { ApiError, type SearchRequest, type SearchResult } from '@pora/core/api'
 import { assertEditableDraft, assertReschedulable, listParticipantIds } from '@pora/core/meetings';
 import { assertValidSearch, runSearch } from '@pora/core/scheduling';
 import { DAY_MS } from '@pora/core/time';
-import { and, eq, isNotNull, lt } from 'drizzle-orm';
+import { and, eq, isNotNull, lt, sql } from 'drizzle-orm';
 import { assertContacts } from '../contacts/connections.ts';
 import { getTimestamp, type AppContext, type UserContext } from '../context.ts';
+import { toRecordSet } from '../db/record-set.ts';
+import { isActiveProfile, profiles } from '../profiles/tables.ts';
 import { loadCalendars } from '../timelines/load-calendars.ts';
 import { loadMeeting } from './store.ts';
 import { meetings } from './tables.ts';
@@ -24,6 +26,13 @@ function toDraftRow({ meeting, suggestions }: SearchResult) {
     })),
   };
   return { ...columns, draft };
+}
+
+/** The row lock keeps a search that races an account deletion from leaving its title behind. */
+async function insertDraft({ db, user }: UserContext, result: SearchResult): Promise<void> {
+  await db.execute(sql`
+    insert into ${meetings} select * from ${toRecordSet(meetings, [toDraftRow(result)])}
+    where exists (select from ${profiles} where id = ${user.id} and ${isActiveProfile} for share)`);
 }
 
 async function updateDraft({ db }: AppContext, result: SearchResult): Promise<void> {
@@ -60,7 +69,7 @@ export async function suggestTimes(
     loadCalendars: (personIds, window) => loadCalendars(context, personIds, window),
   });
   if (request.draftId) await updateDraft(context, result);
-  else await context.db.insert(meetings).values(toDraftRow(result));
+  else await insertDraft(context, result);
   return result;
 }
 

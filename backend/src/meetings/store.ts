@@ -1,4 +1,4 @@
-import { requireFound, type Meeting, type Participant } from '@pora/core/api';
+import { requireResource, type Meeting, type Participant } from '@pora/core/api';
 import { listParticipantIds, type Transition } from '@pora/core/meetings';
 import { toIsoInstant } from '@pora/core/time';
 import { and, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
@@ -72,7 +72,7 @@ export async function loadMeeting(
   const visibleRow = rows.find(({ meeting }) =>
     [meeting.organizerId, ...listParticipantIds(meeting)].includes(user.id),
   );
-  const { meeting, draft } = requireFound(visibleRow, 'Meeting');
+  const { meeting, draft } = requireResource(visibleRow, 'Meeting');
   const participants = draft ? await listDraftParticipants(db, draft) : meeting.participants;
   return { meeting: { ...meeting, participants }, draft };
 }

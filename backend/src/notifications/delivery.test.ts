@@ -56,7 +56,7 @@ test('a proposal that was cancelled before delivery is not pushed', async () => 
   expect(listPushTitles(token)).toEqual(['Meeting cancelled']);
 });
 
-test('a dead token is dropped and the notice goes by email', async () => {
+test('an unregistered token is dropped and the notice goes by email', async () => {
   const token = await registerDevice(ben);
   vi.spyOn(server.pushSender, 'sendPush').mockResolvedValue('invalidToken');
   await proposeMeeting(anna, [ben]);

@@ -2,7 +2,6 @@ import { hasEmailFallback, renderNotice, shouldDeliverNotice } from '@pora/core/
 import { DAY_MS, SECOND_MS } from '@pora/core/time';
 import { and, eq, gt, isNull, lt, sql } from 'drizzle-orm';
 import { getTimestamp, type AppContext } from '../context.ts';
-import { getOnlyRow } from '../db/database.ts';
 import { enqueueJobs } from '../jobs/queue.ts';
 import { publishBroadcast } from '../live/broadcast.ts';
 import { sendUnlessRejected } from '../mail/mailer.ts';
@@ -18,22 +17,41 @@ const MAX_PUSH_ATTEMPTS = 5;
 const STALL_TIMEOUT_MS = 40 * SECOND_MS;
 const DELIVERY_DEADLINE_MS = 3 * DAY_MS;
 
-async function sendToRecipient(
-  context: AppContext,
-  attempt: typeof notices.$inferSelect,
-): Promise<void> {
-  const { db } = context;
+function matchUndelivered(noticeId: string) {
+  return and(eq(notices.id, noticeId), isNull(notices.deliveredAt));
+}
+
+/** Resolves to null if the notice is delivered, obsolete or turned off, or its recipient is deleted. */
+async function loadDueNotice({ db }: AppContext, noticeId: string) {
+  const [row] = await selectNotices(db).where(matchUndelivered(noticeId));
+  if (!row) return null;
+  const { notice, recipientId, meetingStatus } = row;
   const [recipient] = await db
     .select()
     .from(profiles)
-    .where(and(eq(profiles.id, attempt.recipientId), isActiveProfile));
-  if (!recipient) return;
-  const { notice, meetingStatus } = getOnlyRow(
-    await selectNotices(db).where(eq(notices.id, attempt.id)),
-  );
-  if (!shouldDeliverNotice(notice.kind, meetingStatus, recipient)) return;
+    .where(and(eq(profiles.id, recipientId), isActiveProfile));
+  if (!recipient || !shouldDeliverNotice(notice.kind, meetingStatus, recipient)) return null;
+  return { notice, recipient, message: renderNotice(notice, recipient) };
+}
 
-  const message = renderNotice(notice, recipient);
+/** Called only after the last channel has finished, which makes delivery at least once. */
+async function markDelivered(context: AppContext, noticeId: string): Promise<void> {
+  await context.db
+    .update(notices)
+    .set({ deliveredAt: getTimestamp(context) })
+    .where(matchUndelivered(noticeId));
+}
+
+export async function deliverNotice(context: AppContext, noticeId: string): Promise<void> {
+  const [attempt] = await context.db
+    .update(notices)
+    .set({ attemptCount: sql`${notices.attemptCount} + 1`, lastAttemptAt: getTimestamp(context) })
+    .where(matchUndelivered(noticeId))
+    .returning();
+  const due = await loadDueNotice(context, noticeId);
+  if (!attempt || !due) return markDelivered(context, noticeId);
+
+  const { notice, recipient, message } = due;
   const canRetryPush = attempt.attemptCount < MAX_PUSH_ATTEMPTS;
   if (canRetryPush && notice.readAt === null) {
     await publishBroadcast(context, {
@@ -51,29 +69,22 @@ async function sendToRecipient(
   if (errors.length > 0 && canRetryPush) {
     throw new Error(`Push failed for ${errors.length} devices`, { cause: errors[0] });
   }
+  if (hasReachedDevice || !hasEmailFallback(notice.kind)) return markDelivered(context, noticeId);
+  await enqueueJobs(context, 'emailNotice', [{ id: noticeId }]);
+}
 
-  if (!hasReachedDevice && hasEmailFallback(notice.kind)) {
+export async function emailNotice(context: AppContext, noticeId: string): Promise<void> {
+  const due = await loadDueNotice(context, noticeId);
+  if (due) {
+    const { recipient, message } = due;
     const content = emailTemplates[recipient.locale].renderNotice(
       message,
       context.publicUrl + message.path,
+      recipient.timeZone,
     );
     await sendUnlessRejected(context.mailer, { to: recipient.email, ...content });
   }
-}
-
-/** Delivers at least once: `deliveredAt` is set only after every channel has finished. */
-export async function deliverNotice(context: AppContext, noticeId: string): Promise<void> {
-  const [attempt] = await context.db
-    .update(notices)
-    .set({ attemptCount: sql`${notices.attemptCount} + 1`, lastAttemptAt: getTimestamp(context) })
-    .where(and(eq(notices.id, noticeId), isNull(notices.deliveredAt)))
-    .returning();
-  if (!attempt) return;
-  await sendToRecipient(context, attempt);
-  await context.db
-    .update(notices)
-    .set({ deliveredAt: getTimestamp(context) })
-    .where(eq(notices.id, noticeId));
+  await markDelivered(context, noticeId);
 }
 
 export async function requeueStalledNotices(context: AppContext): Promise<void> {

@@ -1,18 +1,18 @@
 import type { Device } from '@pora/core/api';
 import { eq } from 'drizzle-orm';
+import { lockSession } from '../auth/sessions.ts';
 import { getTimestamp, type UserContext } from '../context.ts';
 import { runTransaction } from '../db/database.ts';
-import { lockProfiles } from '../profiles/profiles.ts';
 import { deviceTokens } from './tables.ts';
 
 export async function unregisterDevice({ db, sessionId }: UserContext): Promise<void> {
   await db.delete(deviceTokens).where(eq(deviceTokens.sessionId, sessionId));
 }
 
-/** A token belongs to one session, so registering it takes it from any earlier one. */
+/** A token belongs to one session, so registering it reassigns it from any earlier one. */
 export function registerDevice(context: UserContext, device: Device): Promise<void> {
   return runTransaction(context, async (tx) => {
-    await lockProfiles(tx);
+    await lockSession(tx);
     await unregisterDevice(tx);
     const row = {
       ...device,

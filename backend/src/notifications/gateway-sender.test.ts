@@ -71,7 +71,7 @@ test.each([
   ['ios', 'Unregistered'],
   ['ios', 'ExpiredToken'],
   ['android', 'Requested entity was not found.'],
-])('reports a dead %s token for "%s"', async (platform, error) => {
+])('reports an unregistered %s token for "%s"', async (platform, error) => {
   const { sendPush } = await startGateway(200, createFailureReply(error));
   expect(await sendPush(platform)).toBe('invalidToken');
 });

@@ -27,7 +27,7 @@ export function selectNotices(db: Database) {
     readAt: notices.readAt,
   };
   return db
-    .select({ notice, meetingStatus: meetings.status })
+    .select({ notice, recipientId: notices.recipientId, meetingStatus: meetings.status })
     .from(notices)
     .leftJoin(profiles, and(eq(profiles.id, notices.subjectId), isActiveProfile))
     .leftJoin(meetings, eq(meetings.id, notices.meetingId));

@@ -19,7 +19,7 @@ export async function writeNotices(tx: UserContext, drafts: NoticeDraft[]): Prom
     pushedSessionIds: [],
   };
   const rows = drafts.map((draft) => ({ ...draft, ...deliveryState, id: randomUUID() }));
-  // A unique index allows one clash notice per meeting and person.
+  // A unique index allows one clash notice per meeting, person and cause.
   const { rows: written } = await tx.db.execute<{ id: string; recipientId: string }>(sql`
     insert into ${notices} select * from ${toRecordSet(notices, rows)}
     on conflict do nothing

@@ -15,6 +15,7 @@ export const notices = pgTable(
     kind: text({ enum: NOTICE_KINDS }).notNull(),
     subjectId: createUserReference(),
     meetingId: uuid().references(() => meetings.id, { onDelete: 'cascade' }),
+    causeId: uuid(),
     createdAt: instant().notNull(),
     readAt: instant(),
     attemptCount: integer().notNull().default(0),
@@ -24,11 +25,11 @@ export const notices = pgTable(
   },
   (table) => [
     index('notices_recipient_index').on(table.recipientId, table.createdAt, table.id),
-    index('notices_meeting_index').on(table.meetingId),
+    index('notices_meeting_index').on(table.meetingId, table.subjectId),
     index('notices_unread_index').on(table.recipientId).where(isNull(table.readAt)),
     index('notices_undelivered_index').on(table.lastAttemptAt).where(isNull(table.deliveredAt)),
     uniqueIndex('notices_clash_key')
-      .on(table.meetingId, table.subjectId)
+      .on(table.meetingId, table.subjectId, table.causeId)
       .where(sql`${table.kind} = 'clash'`),
     checkOneOf('notices_kind_check', table.kind, NOTICE_KINDS),
   ],

@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, or } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, or } from 'drizzle-orm';
 import { deleteAllSessions } from '../auth/sessions.ts';
 import { googleIdentities } from '../auth/tables.ts';
 import { deleteGoogleLink } from '../calendars/google-link.ts';
@@ -8,6 +8,7 @@ import { runTransaction } from '../db/database.ts';
 import { invitations } from '../invitations/tables.ts';
 import { enqueueJobs } from '../jobs/queue.ts';
 import { withdrawFromMeetings } from '../meetings/withdrawal.ts';
+import { notices } from '../notifications/tables.ts';
 import { lockProfiles } from './profiles.ts';
 import { profiles } from './tables.ts';
 
@@ -24,6 +25,7 @@ export function closeAccount(context: UserContext): Promise<void> {
     await tx.db
       .delete(invitations)
       .where(or(eq(invitations.inviterId, id), eq(invitations.email, email)));
+    await tx.db.delete(notices).where(and(eq(notices.subjectId, id), isNull(notices.meetingId)));
     await tx.db.delete(googleIdentities).where(eq(googleIdentities.userId, id));
     await deleteGoogleLink(tx);
     await deleteAllSessions(tx);

@@ -36,7 +36,7 @@ export function findOrCreateProfile(
 
 /**
  * Locks the caller's profile and `otherIds` until the transaction ends, and returns the caller's
- * current profile. Taking these locks first and in ID order keeps transactions free of deadlocks.
+ * current profile. To avoid deadlocks, a transaction takes these locks before any other.
  */
 export async function lockProfiles(tx: UserContext, otherIds: string[] = []): Promise<Profile> {
   const rows = await tx.db

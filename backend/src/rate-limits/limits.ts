@@ -6,7 +6,7 @@ const DAY_SECONDS = 24 * HOUR_SECONDS;
 export const DEFAULT_RATE_LIMITS = {
   request: { points: 1200, duration: MINUTE_SECONDS },
   codeByEmail: { points: 10, duration: HOUR_SECONDS },
-  // The two IP limits leave room for a 50-person office behind one address.
+  // The two IP limits allow a 50-person office behind one address.
   codeByIp: { points: 300, duration: HOUR_SECONDS },
   signInByIp: { points: 1000, duration: HOUR_SECONDS },
   invitationEmail: { points: 60, duration: DAY_SECONDS },

@@ -3,8 +3,6 @@ import * as z from 'zod';
 import { compileProxyList } from '../http/security.ts';
 import { createParser, databaseUrlSchema, gatewayUrlSchema, smtpUrlSchema } from './connections.ts';
 
-export class SettingsError extends Error {}
-
 function checkReadable(path: string): string {
   accessSync(path, constants.R_OK);
   return path;
@@ -64,7 +62,7 @@ const settingsSchema = z
 
 export type Settings = z.output<typeof settingsSchema>;
 
-/** Blank variables count as unset. Throws `SettingsError` with one line per invalid setting. */
+/** Blank variables count as unset. Throws with one line per invalid setting. */
 export function readSettings(env: NodeJS.ProcessEnv): Settings {
   const entries = Object.entries(env).map(([name, value]) => [name, value?.trim() || undefined]);
   const result = settingsSchema.safeParse(Object.fromEntries(entries), {
@@ -72,5 +70,5 @@ export function readSettings(env: NodeJS.ProcessEnv): Settings {
   });
   if (result.success) return result.data;
   const lines = result.error.issues.map(({ path, message }) => [...path, message].join(' '));
-  throw new SettingsError(lines.join('\n'));
+  throw new Error(lines.join('\n'));
 }

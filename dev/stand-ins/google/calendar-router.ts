@@ -47,6 +47,9 @@ export function createCalendarRouter(state: GoogleState): Router {
         .map(({ events: _events, ...entry }) => entry);
       response.json(paginate(entries, request));
     })
+    .get('/users/me/calendarList/primary', (request, response) =>
+      response.json({ id: findGrant(request)?.email }),
+    )
     .get('/calendars/:id/events', (request, response) => {
       const calendar = listCalendars(request).find(({ id }) => id === request.params.id);
       const events = calendar?.events.filter((event) => isInWindow(event, request)) ?? [];

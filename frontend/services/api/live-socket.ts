@@ -12,7 +12,7 @@ import type { Unsubscribe } from '../store';
 const SILENCE_TIMEOUT_MS = 1.5 * SOCKET_HEARTBEAT_MS;
 
 export interface SocketHandlers {
-  /** A "ready" message follows every connect and reconnect. */
+  /** A "ready" message follows every connectSocket and reconnect. */
   onMessage: (message: SocketServerMessage) => void;
   onUnauthorized: () => void;
 }
@@ -27,7 +27,7 @@ export function openLiveSocket(
   let timer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
 
-  function disconnect(): void {
+  function closeSocket(): void {
     clearTimeout(timer);
     if (!socket) return;
     socket.onopen = socket.onmessage = socket.onclose = null;
@@ -35,17 +35,17 @@ export function openLiveSocket(
   }
 
   function scheduleReconnect(): void {
-    disconnect();
-    timer = setTimeout(connect, getRetryDelayMs(++failureCount));
+    closeSocket();
+    timer = setTimeout(connectSocket, getRetryDelayMs(++failureCount));
   }
 
-  // A connection that died without a close frame shows only as missing heartbeats.
+  // A connection that ended without a close frame shows only as missing heartbeats.
   function resetSilenceTimer(): void {
     clearTimeout(timer);
     timer = setTimeout(scheduleReconnect, SILENCE_TIMEOUT_MS);
   }
 
-  function connect(): void {
+  function connectSocket(): void {
     socket = new WebSocket(origin.replace(/^http/, 'ws') + SOCKET_PATH);
     resetSilenceTimer();
     socket.onopen = () => socket?.send(JSON.stringify({ type: 'authenticate', token }));
@@ -57,11 +57,11 @@ export function openLiveSocket(
     };
     socket.onclose = ({ code }) => {
       if (code !== SOCKET_UNAUTHORIZED_CODE) return scheduleReconnect();
-      disconnect();
+      closeSocket();
       handlers.onUnauthorized();
     };
   }
 
-  connect();
-  return disconnect;
+  connectSocket();
+  return closeSocket;
 }
