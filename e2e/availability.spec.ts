@@ -3,7 +3,7 @@ import { createFinger, dragFinger, locateSlot, paintSlots } from '@pora/dev/brow
 import { createSlots } from '@pora/dev/scenarios/marks';
 import { paintWeek, signIn } from '@pora/dev/scenarios/users';
 import { NEXT_WEEK } from '@pora/dev/stand-ins/clocks';
-import { getButton, getText, listShownRanges } from './actions.ts';
+import { chooseSegment, getButton, getText, listShownRanges } from './actions.ts';
 import { test } from './fixtures.ts';
 
 const GRID_PATH = `/availability?week=${NEXT_WEEK}`;
@@ -80,6 +80,13 @@ test('a tap toggles one slot', async ({ openApp }) => {
   await expectRanges(page, ['Wednesday 12:15–12:30, Preferred']);
   await page.touchscreen.tap(x, y);
   await expectRanges(page, []);
+});
+
+test('a tap right after a quick stroke is not lost', async ({ openApp }) => {
+  const page = await openEmptyGrid(openApp);
+  await paintSlots(page, 'Mon 08:00', 'Sun 20:00');
+  await chooseSegment(page, 'Possible');
+  await expect(page.getByRole('radio', { name: 'Possible' })).toBeChecked();
 });
 
 test('a mouse drag paints', async ({ openApp }) => {

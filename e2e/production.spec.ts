@@ -53,6 +53,7 @@ async function signUp(browser, production, email, name) {
 
 // Next week is ahead and inside the default search range on whichever day this runs.
 async function paintNextWeek(page) {
+  await getButton(page, 'Today').tap();
   await getButton(page, 'Next week').tap();
   await paintSlots(page, 'Tue 10:00', 'Tue 10:45');
   await chooseSegment(page, 'Possible');

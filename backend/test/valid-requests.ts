@@ -1,9 +1,9 @@
 import { endpoints, resolvePath } from '@pora/core/api';
+import { connectGoogleCalendar } from '@pora/dev/scenarios/google-consent';
 import { createSlots } from '@pora/dev/scenarios/marks';
 import { proposeMeeting, searchTimes } from '@pora/dev/scenarios/meetings';
 import { createLink, createTeam, signIn } from '@pora/dev/scenarios/users';
 import { NEXT_WEEK } from '@pora/dev/stand-ins/clocks';
-import { connectGoogleCalendar } from '@pora/dev/scenarios/google-consent';
 
 /** Creates an owner with one of everything, and a well-formed request per endpoint aimed at it. */
 export async function createValidRequests(server) {

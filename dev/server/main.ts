@@ -1,5 +1,7 @@
+import { calendarLinks } from '@pora/backend/calendars/tables';
 import { startWorker } from '@pora/backend/jobs/worker';
 import { users } from '@pora/backend/profiles/tables';
+import { decryptSecret } from '@pora/backend/secrets';
 import express from 'express';
 import { createProxyMiddleware } from 'http-proxy-middleware';
 import { DEMO_PEOPLE } from '../scenarios/demo-people.ts';
@@ -13,6 +15,14 @@ import { RAISED_RATE_LIMITS, startStack, type Stack } from './stack.ts';
 
 const DEFAULT_PORT = 3000;
 
+/** The Google stand-in keeps its grants in memory, so those of earlier runs are registered again. */
+async function restoreGoogleGrants({ context, google }: Stack): Promise<void> {
+  for (const { ownerId, encryptedRefreshToken } of await context.db.select().from(calendarLinks)) {
+    const token = encryptedRefreshToken && decryptSecret(context.appSecret, encryptedRefreshToken);
+    if (token) google.state.grantsByToken.set(token, { email: `${ownerId}@pora.test`, scope: '' });
+  }
+}
+
 async function startBackend(publicUrl: string): Promise<Stack> {
   const stack = await startStack({
     databaseUrl: await ensureDatabase('pora_dev'),
@@ -20,6 +30,7 @@ async function startBackend(publicUrl: string): Promise<Stack> {
   });
   const { db, clock } = stack.context;
   stack.google.state.listCalendars = () => listSampleCalendars(clock.now());
+  await restoreGoogleGrants(stack);
   await startWorker(stack.context);
   if ((await db.$count(users)) === 0) await seedDemoData(stack, clock.now());
   return stack;

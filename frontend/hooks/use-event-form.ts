@@ -13,11 +13,13 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import * as z from 'zod';
+import { useTranslation } from '@/context/appearance-context';
+import { showToast } from '@/services/toast';
 import { useApiMutation } from './use-api';
 import { useDiscardGuard } from './use-discard-guard';
 import { useProfile } from './use-profile';
 import { useStackNavigation } from './use-stack-navigation';
-import { useNow } from './use-time';
+import { useNow, useTimeFormatters } from './use-time';
 
 const formSchema = eventFieldsSchema
   .omit({ startAt: true })
@@ -43,6 +45,8 @@ function getNextFullHour(
 }
 
 export function useEventForm(event: PersonalEvent | undefined, preferredDate: string | undefined) {
+  const { t } = useTranslation();
+  const { formatDateTime } = useTimeFormatters();
   const navigation = useStackNavigation();
   const { timeZone } = useProfile();
   const now = useNow();
@@ -72,6 +76,8 @@ export function useEventForm(event: PersonalEvent | undefined, preferredDate: st
       return api.updateEvent({ params: { id }, body: hasMoved ? { ...fields, startAt } : fields });
     },
     topics: ['events'],
+    onSuccess: ({ startAt }) =>
+      showToast(t('events.saved', { time: formatDateTime(Date.parse(startAt)) })),
   });
   const deletion = useApiMutation({
     mutationFn: (api) => api.deleteEvent({ params: { id } }),

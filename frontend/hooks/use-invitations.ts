@@ -4,6 +4,7 @@ import { useTranslation } from '@/context/appearance-context';
 import { useSheets } from '@/context/sheet-context';
 import { showToast } from '@/services/toast';
 import { useApiMutation } from './use-api';
+import { useOpenAvailability } from './use-open-availability';
 import { useOpenTab } from './use-stack-navigation';
 import { useToday } from './use-time';
 import { useWeek } from './use-week';
@@ -28,6 +29,7 @@ export function useRevokeInvitation(invitationId: string) {
 export function useInvitationResponse(token: string) {
   const { t } = useTranslation();
   const openTab = useOpenTab();
+  const openAvailability = useOpenAvailability();
   const weekStart = getWeekStart(useToday());
   const thisWeek = useWeek(weekStart).week;
   const nextWeek = useWeek(addWeeks(weekStart, 1)).week;
@@ -39,7 +41,8 @@ export function useInvitationResponse(token: string) {
     onSuccess({ displayName }) {
       const body = hasAvailability ? undefined : t('invitations.paintNext');
       showToast(t('invitations.accepted', { name: displayName }), { body });
-      openTab({ screen: hasAvailability ? 'Contacts' : 'Availability' });
+      if (hasAvailability) openTab({ screen: 'Contacts' });
+      else openAvailability();
     },
   });
   const refusal = useApiMutation({

@@ -1,9 +1,9 @@
 import type { Api, Meeting } from '@pora/core/api';
-import { useAccount } from '@/context/account-context';
 import { useTranslation } from '@/context/appearance-context';
 import { useSheets } from '@/context/sheet-context';
 import { showToast } from '@/services/toast';
 import { useApiMutation } from './use-api';
+import { useCacheMeeting } from './use-meeting';
 
 type Action = 'confirm' | 'decline' | 'cancel' | 'remind';
 
@@ -15,12 +15,6 @@ function sendAction(api: Api, meetingId: string, action: Action): Promise<Meetin
     params,
     body: { response: action === 'confirm' ? 'confirmed' : 'declined' },
   });
-}
-
-export function useCacheMeeting() {
-  const { queryClient } = useAccount();
-  return (meeting: Meeting) =>
-    queryClient.setQueryData(['getMeeting', { params: { id: meeting.id } }], meeting);
 }
 
 export function useMeetingActions(meeting: Meeting) {

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { searchRequestSchema, type SearchRequest } from '@pora/core/api';
 import { findSearchErrors, getWidestRange } from '@pora/core/scheduling';
-import { addDays, type Instant } from '@pora/core/time';
+import { addDays, MINUTES_PER_DAY, type Instant } from '@pora/core/time';
 import { useForm, useFormState } from 'react-hook-form';
 import { useDiscardGuard } from './use-discard-guard';
 import { useProfile } from './use-profile';
@@ -23,6 +23,10 @@ function createFormSchema(timeZone: string, now: Instant) {
   return searchRequestSchema.superRefine((search, context) => {
     for (const [field, message] of Object.entries(findSearchErrors({ search, timeZone, now }))) {
       context.addIssue({ code: 'custom', path: [field], message });
+    }
+    // The server would answer with no suggestions; the form can name the cause.
+    if ((search.dayEndMin ?? MINUTES_PER_DAY) - (search.dayStartMin ?? 0) < search.durationMin) {
+      context.addIssue({ code: 'custom', path: ['dayEndMin'], message: 'must allow durationMin' });
     }
   });
 }

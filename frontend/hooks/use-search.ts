@@ -3,8 +3,10 @@ import { listParticipantIds } from '@pora/core/meetings';
 import { useQuery } from '@tanstack/react-query';
 import { useAccount } from '@/context/account-context';
 import { useApiMutation } from './use-api';
-import { useCacheMeeting } from './use-meeting-actions';
+import { useCacheMeeting } from './use-meeting';
 import { useStackNavigation } from './use-stack-navigation';
+
+const EMPTY_RESULT_POLL_MS = 15_000;
 
 function getSearchKey(draftId: string) {
   return ['suggestTimes', draftId];
@@ -46,6 +48,8 @@ export function useSearchResult(draftId: string) {
   const { api } = useAccount();
   return useQuery({
     queryKey: getSearchKey(draftId),
+    // The socket does not report other people's strokes, so an empty result is polled.
+    refetchInterval: ({ state }) => (state.data?.explanation ? EMPTY_RESULT_POLL_MS : false),
     queryFn: async () =>
       api.suggestTimes({
         body: toSearchRequest(await api.getMeeting({ params: { id: draftId } })),

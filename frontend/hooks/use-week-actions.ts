@@ -1,10 +1,10 @@
-import { EMPTY_SLOTS, hasMarks } from '@pora/core/availability';
+import { countPastSlots, EMPTY_SLOTS, hasMarks } from '@pora/core/availability';
 import { addWeeks } from '@pora/core/time';
 import { useAccount } from '@/context/account-context';
 import { useTranslation } from '@/context/appearance-context';
 import { useSheets } from '@/context/sheet-context';
 import { showToast } from '@/services/toast';
-import { useProfile } from './use-profile';
+import { useNow } from './use-time';
 import { useWeek } from './use-week';
 import type { WeekEditor } from './use-week-editor';
 
@@ -12,11 +12,11 @@ import type { WeekEditor } from './use-week-editor';
 const REPEAT_WEEK_OFFSETS = [1, 2, 3, 4];
 
 /** The whole-week actions, each with its refusals and its confirmation. */
-export function useWeekActions({ week, isLoaded, applyEdit, enqueuePatch }: WeekEditor) {
+export function useWeekActions({ week, isLoaded, applyEdit, applyChange }: WeekEditor) {
   const { t } = useTranslation();
   const { askToConfirm } = useSheets();
   const { queue } = useAccount();
-  const profile = useProfile();
+  const hasPastSlots = countPastSlots(week, useNow()) > 0;
   const previous = useWeek(addWeeks(week.weekStart, -1));
   const followingWeekStarts = REPEAT_WEEK_OFFSETS.map((offset) => addWeeks(week.weekStart, offset));
 
@@ -44,13 +44,7 @@ export function useWeekActions({ week, isLoaded, applyEdit, enqueuePatch }: Week
   }
 
   function copyToFollowingWeeks(): void {
-    for (const weekStart of followingWeekStarts) {
-      const cached = queue.cache.getWeek(weekStart);
-      enqueuePatch(
-        cached?.version ? cached : { weekStart, timeZone: profile.timeZone },
-        week.slots,
-      );
-    }
+    applyChange(followingWeekStarts.map((weekStart) => ({ weekStart, patch: week.slots })));
     showToast(t('availability.repeated'));
   }
 
@@ -61,7 +55,7 @@ export function useWeekActions({ week, isLoaded, applyEdit, enqueuePatch }: Week
     void Promise.allSettled(followingWeekStarts.map((weekStart) => queue.refreshWeek(weekStart)));
     askToConfirm({
       title: t('availability.repeat'),
-      body: t('availability.repeatBody'),
+      body: t(hasPastSlots ? 'availability.repeatStartedBody' : 'availability.repeatBody'),
       confirmLabel: t('availability.repeatConfirm'),
       onConfirm: copyToFollowingWeeks,
     });

@@ -5,7 +5,6 @@ import {
   excludePastSlots,
   getToggledMark,
   invertPatch,
-  type LocalWeek,
   type Mark,
   type Patch,
 } from '@pora/core/availability';
@@ -16,11 +15,15 @@ import { useTranslation } from '@/context/appearance-context';
 import { useRuntime } from '@/context/runtime-context';
 import type { Selection } from '@/services/availability/stroke';
 import { showToast } from '@/services/toast';
-import { useWeek } from './use-week';
+import { useProfile } from './use-profile';
+import { getShownWeek, useWeek } from './use-week';
+
+/** One undo step. Repeating a week changes several weeks at once. */
+type Change = { weekStart: IsoDate; patch: Patch }[];
 
 interface History {
-  undoPatches: Patch[];
-  redoPatches: Patch[];
+  undoChanges: Change[];
+  redoChanges: Change[];
 }
 
 export type WeekEditor = ReturnType<typeof useWeekEditor>;
@@ -29,38 +32,51 @@ export function useWeekEditor(weekStart: IsoDate) {
   const { t } = useTranslation();
   const { clock } = useRuntime();
   const { queue } = useAccount();
+  const { timeZone } = useProfile();
   const { week, isLoaded, isUnreachable } = useWeek(weekStart);
   const [historyByWeek, setHistoryByWeek] = useState<Record<IsoDate, History>>({});
-  const { undoPatches, redoPatches } = historyByWeek[weekStart] ?? {
-    undoPatches: [],
-    redoPatches: [],
+  const { undoChanges, redoChanges } = historyByWeek[weekStart] ?? {
+    undoChanges: [],
+    redoChanges: [],
   };
 
   function setHistory(history: History): void {
     setHistoryByWeek({ ...historyByWeek, [weekStart]: history });
   }
 
-  /** Returns false if every slot that `patch` covers is past. */
-  function enqueuePatch(target: LocalWeek, patch: Patch): boolean {
-    const futurePatch = excludePastSlots(patch, target, clock.now());
-    if (futurePatch === EMPTY_PATCH) return false;
-    queue.addEdit({
-      weekStart: target.weekStart,
-      timeZone: target.timeZone,
-      patch: futurePatch,
-      isZoneChange: false,
-    });
-    return true;
+  /** Queues the part of `change` that is not past, and returns the change that reverts it. */
+  function enqueueChange(change: Change): Change {
+    const inverse: Change = [];
+    for (const { weekStart: targetStart, patch: fullPatch } of change) {
+      const cached = queue.cache.getWeek(targetStart);
+      const target = getShownWeek(
+        { weekStart: targetStart, timeZone },
+        cached,
+        queue.log.edits.getValue(),
+      );
+      const patch = excludePastSlots(fullPatch, target, clock.now());
+      if (patch === EMPTY_PATCH) continue;
+      queue.addEdit({
+        weekStart: targetStart,
+        timeZone: target.timeZone,
+        patch,
+        isZoneChange: false,
+      });
+      // Undoing an edit to an unloaded week would overwrite the server's marks with blanks.
+      if (cached) inverse.push({ weekStart: targetStart, patch: invertPatch(target.slots, patch) });
+    }
+    return inverse;
+  }
+
+  function applyChange(change: Change): void {
+    const inverse = enqueueChange(change);
+    if (inverse.length > 0) setHistory({ undoChanges: [inverse, ...undoChanges], redoChanges: [] });
   }
 
   function applyEdit(patch: Patch): void {
-    if (!enqueuePatch(week, patch)) return showToast(t('availability.past'));
-    // Undoing an edit to an unloaded week would overwrite the server's marks with blanks.
-    if (isLoaded)
-      setHistory({
-        undoPatches: [invertPatch(week.slots, patch), ...undoPatches],
-        redoPatches: [],
-      });
+    if (excludePastSlots(patch, week, clock.now()) === EMPTY_PATCH)
+      showToast(t('availability.past'));
+    else applyChange([{ weekStart, patch }]);
   }
 
   function paintSelection({ anchor, corner, isRange }: Selection, activeMark: Mark): void {
@@ -69,32 +85,24 @@ export function useWeekEditor(weekStart: IsoDate) {
   }
 
   function undoEdit(): void {
-    const [patch, ...remaining] = undoPatches;
-    if (!patch) return;
-    enqueuePatch(week, patch);
-    setHistory({
-      undoPatches: remaining,
-      redoPatches: [invertPatch(week.slots, patch), ...redoPatches],
-    });
+    const [change, ...remaining] = undoChanges;
+    if (change)
+      setHistory({ undoChanges: remaining, redoChanges: [enqueueChange(change), ...redoChanges] });
   }
 
   function redoEdit(): void {
-    const [patch, ...remaining] = redoPatches;
-    if (!patch) return;
-    enqueuePatch(week, patch);
-    setHistory({
-      undoPatches: [invertPatch(week.slots, patch), ...undoPatches],
-      redoPatches: remaining,
-    });
+    const [change, ...remaining] = redoChanges;
+    if (change)
+      setHistory({ undoChanges: [enqueueChange(change), ...undoChanges], redoChanges: remaining });
   }
 
   return {
     week,
     isLoaded,
     isUnreachable,
-    canUndo: undoPatches.length > 0,
-    canRedo: redoPatches.length > 0,
-    enqueuePatch,
+    canUndo: undoChanges.length > 0,
+    canRedo: redoChanges.length > 0,
+    applyChange,
     applyEdit,
     paintSelection,
     undoEdit,

@@ -1,11 +1,29 @@
-import { createEmptyWeek, replayEdits } from '@pora/core/availability';
+import {
+  createEmptyWeek,
+  replayEdits,
+  type LocalWeek,
+  type VersionedWeek,
+  type WeekEdit,
+} from '@pora/core/availability';
 import type { IsoDate } from '@pora/core/time';
 import { useQuery } from '@tanstack/react-query';
 import { useAccount } from '@/context/account-context';
 import { useProfile } from './use-profile';
 import { useStore } from './use-store';
 
-/** One of my weeks: the acknowledged state with the unacknowledged edits replayed over it. */
+/** The acknowledged week with its unsent edits replayed. A new week takes `defaults.timeZone`. */
+export function getShownWeek(
+  defaults: LocalWeek,
+  cached: VersionedWeek | undefined,
+  edits: readonly WeekEdit[],
+): VersionedWeek {
+  const base = cached?.version ? cached : createEmptyWeek(defaults);
+  return replayEdits(
+    base,
+    edits.filter(({ weekStart }) => weekStart === defaults.weekStart),
+  );
+}
+
 export function useWeek(weekStart: IsoDate) {
   const { queue } = useAccount();
   const { timeZone } = useProfile();
@@ -17,12 +35,8 @@ export function useWeek(weekStart: IsoDate) {
     queryFn: () => queue.refreshWeek(weekStart).then(() => null),
   });
 
-  const base = cached?.version ? cached : createEmptyWeek({ weekStart, timeZone });
   return {
-    week: replayEdits(
-      base,
-      edits.filter((edit) => edit.weekStart === weekStart),
-    ),
+    week: getShownWeek({ weekStart, timeZone }, cached, edits),
     isLoaded: cached !== undefined,
     isUnreachable: cached === undefined && (isPaused || failureCount > 0),
   };

@@ -173,6 +173,17 @@ describe('whole-week actions', () => {
     expect(listShownRanges()).toEqual(['Monday 09:00–10:00, Preferred']);
   });
 
+  test('repeating can be undone', async () => {
+    await paintWeek(anna, ['Mon 09:00-10:00 P']);
+    const { slots } = await paintWeek(anna, ['Fri 09:00-10:00 O'], WEEK_AFTER_NEXT);
+    await openGrid();
+    await pressControl('Repeat for the next 4 weeks');
+    await pressControl('Repeat');
+    await pressControl('Undo');
+    await advanceTime(800);
+    expect(await readSavedSlots(WEEK_AFTER_NEXT)).toBe(slots);
+  });
+
   test('repeating fills exactly the next four weeks', async () => {
     const { slots } = await paintWeek(anna, ['Mon 09:00-10:00 P']);
     await openGrid();

@@ -1,7 +1,8 @@
 import { CalendarProblems } from '@/components/calendar/calendar-problems';
-import { AwaitingResponse } from '@/components/dashboard/awaiting-response';
+import { MeetingSection } from '@/components/dashboard/meeting-section';
 import { NextItems } from '@/components/dashboard/next-items';
 import {
+  FirstContactPrompt,
   InvitationsPrompt,
   NamePrompt,
   NextWeekPrompt,
@@ -23,6 +24,7 @@ export function DashboardScreen() {
       <NamePrompt />
       <TimeZonePrompt />
       <CalendarProblems />
+      <MeetingSection view="awaitingMe" />
       <QueryState query={upcoming}>{(items) => <NextItems items={items} />}</QueryState>
       <Button
         variant="accent"
@@ -30,9 +32,10 @@ export function DashboardScreen() {
         label={t('screens.NewMeeting')}
         onPress={() => navigation.navigate('NewMeeting')}
       />
-      <AwaitingResponse />
+      <MeetingSection view="declined" />
       <InvitationsPrompt />
       <NextWeekPrompt />
+      <FirstContactPrompt />
     </Screen>
   );
 }

@@ -140,6 +140,13 @@ describe('Meeting Detail', () => {
     expect(within(getSummary()).getByText('Cancelled')).toBeVisible();
   });
 
+  test('labels the declined time among the new suggestions', async () => {
+    await openMeeting(anna, await declineMeeting(ben, await proposeMeeting(anna, [ben])));
+    await pressControl('Reschedule');
+    await pressControl('Find times');
+    expect(screen.getAllByTestId('suggestion')[0]).toHaveTextContent(/the time that was declined/);
+  });
+
   test('reschedules through the prefilled form', async () => {
     const meeting = await declineMeeting(ben, await proposeMeeting(anna, [ben]));
     await openMeeting(anna, meeting);

@@ -2,8 +2,8 @@ import type { Meeting, SearchRequest } from '@pora/core/api';
 import { NoContacts } from '@/components/contacts/no-contacts';
 import { SearchForm } from '@/components/scheduling/search-form';
 import { QueryPlaceholder, QueryState } from '@/components/ui/query-state';
-import { useApiQuery } from '@/hooks/use-api';
 import { useContacts } from '@/hooks/use-contacts';
+import { useOptionalMeeting } from '@/hooks/use-meeting';
 import { toSearchRequest } from '@/hooks/use-search';
 import type { ScreenProps } from '@/types/routes';
 
@@ -17,11 +17,7 @@ function createPrefill(source: Meeting, isReschedule: boolean): Partial<SearchRe
 export function NewMeetingScreen({ route }: ScreenProps<'NewMeeting'>) {
   const { contactId, sourceId, mode } = route.params ?? {};
   const contactsQuery = useContacts();
-  const sourceQuery = useApiQuery(
-    'getMeeting',
-    { params: { id: sourceId ?? '' } },
-    { enabled: sourceId !== undefined },
-  );
+  const sourceQuery = useOptionalMeeting(sourceId);
   if (sourceId && !sourceQuery.data) return <QueryPlaceholder query={sourceQuery} />;
 
   const prefill = sourceQuery.data

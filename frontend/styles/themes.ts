@@ -28,7 +28,7 @@ const light = {
   onPossible: '#7A4E00',
   unavailable: '#EFF1F0',
   gridLine: '#17282E1C',
-  pastOverlay: '#FBF8EEB0',
+  pastOverlay: '#CDD2D0A6',
   scrim: '#06121699',
   meeting: '#1D6F86',
   meetingTint: '#D9ECF2',

@@ -1,7 +1,7 @@
+import { completeConsent } from '@pora/dev/scenarios/google-consent';
 import { createAddress, readLatestCode, signIn } from '@pora/dev/scenarios/users';
 import { createIdTokenIssuer } from '@pora/dev/stand-ins/google/id-tokens';
 import { expect, test } from 'vitest';
-import { completeConsent } from '@pora/dev/scenarios/google-consent';
 import { setUpTestServer } from '../../test/test-server.ts';
 
 const server = setUpTestServer();

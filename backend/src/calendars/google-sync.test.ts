@@ -1,8 +1,8 @@
 import { MINUTE_MS } from '@pora/core/time';
+import { completeConsent, connectGoogleCalendar } from '@pora/dev/scenarios/google-consent';
 import { searchTimes } from '@pora/dev/scenarios/meetings';
 import { createTeam, paintWeek } from '@pora/dev/scenarios/users';
 import { beforeEach, expect, test } from 'vitest';
-import { completeConsent, connectGoogleCalendar } from '@pora/dev/scenarios/google-consent';
 import { setUpTestServer } from '../../test/test-server.ts';
 
 const server = setUpTestServer();

@@ -1,4 +1,5 @@
 import { DAY_MS } from '@pora/core/time';
+import { connectGoogleCalendar } from '@pora/dev/scenarios/google-consent';
 import {
   confirmMeeting,
   proposeMeeting,
@@ -7,7 +8,6 @@ import {
 } from '@pora/dev/scenarios/meetings';
 import { createTeam, listEmailsTo } from '@pora/dev/scenarios/users';
 import { expect, test } from 'vitest';
-import { connectGoogleCalendar } from '@pora/dev/scenarios/google-consent';
 import { setUpTestServer } from '../../test/test-server.ts';
 
 const server = setUpTestServer();

@@ -23,7 +23,7 @@ function ToastCard({ type, text1, text2, isVisible, onPress }: ToastConfigParams
         <View style={layout.fill}>
           <AppText variant="label">{text1}</AppText>
           {text2 ? (
-            <AppText variant="detail" color="textMuted">
+            <AppText variant="detail" color="textMuted" numberOfLines={4}>
               {text2}
             </AppText>
           ) : null}

@@ -6,6 +6,12 @@ import { useGridKeyboard } from '@/hooks/use-grid-keyboard';
 import { usePaintGesture, type PaintOptions } from '@/hooks/use-paint-gesture';
 import { layout } from '@/styles/primitives';
 
+/** Chromium otherwise ends a quick stroke with a fling, and swallows the tap that follows it. */
+function preventFling(view: View | null): void {
+  const element = view as unknown as HTMLElement | null;
+  element?.addEventListener('touchmove', (event) => event.preventDefault(), { passive: false });
+}
+
 interface PaintSurfaceProps extends PaintOptions {
   children: ReactNode;
 }
@@ -15,9 +21,10 @@ export function PaintSurface({ children, ...options }: PaintSurfaceProps) {
   const gesture = usePaintGesture(options);
   const keyboardHandlers = useGridKeyboard(options);
   // The "application" role makes a screen reader pass arrow keys through to the grid.
-  const keyboardProps = Platform.select({
+  const browserProps = Platform.select({
     web: {
       ...keyboardHandlers,
+      ref: preventFling,
       role: 'application',
       tabIndex: 0,
       'aria-label': `${t('availability.grid')}. ${t('availability.keyboardHint')}`,
@@ -25,7 +32,7 @@ export function PaintSurface({ children, ...options }: PaintSurfaceProps) {
   });
   // The focusable view is outside the detector, which would treat Space and Enter as a touch.
   return (
-    <View style={layout.fill} {...keyboardProps}>
+    <View style={layout.fill} {...browserProps}>
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={layout.fill}>
           {children}

@@ -6,7 +6,7 @@ import { AppText } from '../ui/app-text';
 import { RowCard } from '../ui/card';
 import { SearchField } from '../ui/text-field';
 
-const MAX_RESULT_COUNT = 8;
+const MAX_RESULT_COUNT = 5;
 export const MIN_COUNT_FOR_SEARCH = 4;
 
 interface ContactSearchProps {

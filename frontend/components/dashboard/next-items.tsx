@@ -1,12 +1,12 @@
 import type { CalendarItem } from '@pora/core/calendar';
 import { useTranslation } from '@/context/appearance-context';
-import { useOpenTab } from '@/hooks/use-stack-navigation';
+import { useOpenAvailability } from '@/hooks/use-open-availability';
 import { useTimeFormatters } from '@/hooks/use-time';
 import { formatItemSource, formatItemTitle } from '@/locales/formatters';
 import { ItemRow } from '../calendar/item-row';
 import { useOpenItem } from '../calendar/use-open-item';
 import { AppText } from '../ui/app-text';
-import { RowCard, useCardStyles } from '../ui/card';
+import { LeadTitle, RowCard, useCardStyles } from '../ui/card';
 import { EmptyState } from '../ui/empty-state';
 import { Touchable } from '../ui/touchable';
 
@@ -20,9 +20,7 @@ function LeadCard({ item }: { item: CalendarItem }) {
       <AppText variant="overline" color="onBrandAccent">
         {`${t('dashboard.nextUp')} · ${formatItemSource(t, item)}`}
       </AppText>
-      <AppText variant="display" color="onBrand" numberOfLines={4}>
-        {formatItemTitle(t, item)}
-      </AppText>
+      <LeadTitle>{formatItemTitle(t, item)}</LeadTitle>
       <AppText color="onBrandMuted">{formatItemTime(item, { withDay: true })}</AppText>
     </Touchable>
   );
@@ -34,12 +32,12 @@ interface NextItemsProps {
 
 export function NextItems({ items }: NextItemsProps) {
   const { t } = useTranslation();
-  const openTab = useOpenTab();
+  const openAvailability = useOpenAvailability();
   const [nextItem, ...laterItems] = items.slice(0, SHOWN_ITEM_COUNT);
   if (!nextItem) {
     const action = {
       label: t('dashboard.setAvailability'),
-      onPress: () => openTab({ screen: 'Availability' }),
+      onPress: openAvailability,
     };
     return <EmptyState icon="sparkles-outline" message={t('dashboard.empty')} action={action} />;
   }

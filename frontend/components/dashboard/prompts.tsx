@@ -3,10 +3,11 @@ import { addWeeks, getWeekStart } from '@pora/core/time';
 import { useSyncExternalStore } from 'react';
 import { useTranslation } from '@/context/appearance-context';
 import { useRuntime } from '@/context/runtime-context';
+import { useContacts } from '@/hooks/use-contacts';
 import { useBadges } from '@/hooks/use-notices';
 import { useDismissiblePrompt } from '@/hooks/use-preferences';
 import { useProfile, useProfileEditor } from '@/hooks/use-profile';
-import { useOpenTab } from '@/hooks/use-stack-navigation';
+import { useOpenTab, useStackNavigation } from '@/hooks/use-stack-navigation';
 import { useToday } from '@/hooks/use-time';
 import { useWeek } from '@/hooks/use-week';
 import { translateZoneCity } from '@/locales';
@@ -82,6 +83,22 @@ export function NextWeekPrompt() {
       icon="grid"
       message={t('dashboard.nudge')}
       actions={[{ label: t('dashboard.planNextWeek'), onPress: openWeek }]}
+    />
+  );
+}
+
+export function FirstContactPrompt() {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const { data: contacts } = useContacts();
+  if (contacts?.length !== 0) return null;
+  return (
+    <Banner
+      icon="people"
+      message={t('contacts.empty')}
+      actions={[
+        { label: t('dashboard.inviteSomeone'), onPress: () => navigation.navigate('Invite') },
+      ]}
     />
   );
 }

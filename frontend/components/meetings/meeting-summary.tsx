@@ -8,7 +8,7 @@ import { translateZoneCity } from '@/locales';
 import { formatProgress } from '@/locales/formatters';
 import { layout } from '@/styles/primitives';
 import { AppText } from '../ui/app-text';
-import { useCardStyles } from '../ui/card';
+import { LeadTitle, useCardStyles } from '../ui/card';
 import { StatusTag, type MeetingProps } from './status-tag';
 
 export function MeetingSummary({ meeting }: MeetingProps) {
@@ -21,13 +21,13 @@ export function MeetingSummary({ meeting }: MeetingProps) {
     <View testID="meeting-summary" style={cardStyles.lead}>
       <View style={layout.wrap}>
         <StatusTag meeting={meeting} />
-        <AppText variant="label" color="onBrandMuted">
-          {formatProgress(t, meeting.participants)}
-        </AppText>
+        {meeting.status !== 'cancelled' && (
+          <AppText variant="label" color="onBrandMuted">
+            {formatProgress(t, meeting.participants)}
+          </AppText>
+        )}
       </View>
-      <AppText role="heading" variant="display" color="onBrand" selectable>
-        {meeting.title ?? t('meetings.untitled')}
-      </AppText>
+      <LeadTitle>{meeting.title ?? t('meetings.untitled')}</LeadTitle>
       {interval && (
         <View>
           <AppText color="onBrand">

@@ -11,16 +11,20 @@ export const STATUS_TONES = {
   declined: 'danger',
   cancelled: 'neutral',
   unconfirmed: 'neutral',
+  rescheduled: 'neutral',
 } as const;
 
 export interface MeetingProps {
   meeting: Meeting;
 }
 
+function getShownStatus(meeting: Meeting, now: number): keyof typeof STATUS_TONES {
+  if (meeting.status === 'pending' && hasEnded(meeting, now)) return 'unconfirmed';
+  return meeting.status === 'cancelled' && meeting.replacedById ? 'rescheduled' : meeting.status;
+}
+
 export function StatusTag({ meeting }: MeetingProps) {
   const { t } = useTranslation();
-  const now = useNow();
-  const status =
-    meeting.status === 'pending' && hasEnded(meeting, now) ? 'unconfirmed' : meeting.status;
+  const status = getShownStatus(meeting, useNow());
   return <Tag label={t(`meetings.status.${status}`)} tone={STATUS_TONES[status]} />;
 }

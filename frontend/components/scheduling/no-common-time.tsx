@@ -1,6 +1,7 @@
 import { useTranslation } from '@/context/appearance-context';
 import { useApiMutation } from '@/hooks/use-api';
-import { useOpenTab, useStackNavigation } from '@/hooks/use-stack-navigation';
+import { useOpenAvailability } from '@/hooks/use-open-availability';
+import { useStackNavigation } from '@/hooks/use-stack-navigation';
 import { showToast } from '@/services/toast';
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
@@ -10,23 +11,29 @@ import { SearchFixes, type EmptyResultProps } from './search-fixes';
 export function NoCommonTime({ result, explanation }: EmptyResultProps) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const openTab = useOpenTab();
+  const openAvailability = useOpenAvailability();
   const { id: draftId, organizerId } = result.meeting;
   const { unmarkedIds } = explanation;
-  const unmarkedContacts = result.people.filter(
-    ({ id }) => id !== organizerId && unmarkedIds.includes(id),
-  );
+  const contacts = result.people.filter(({ id }) => id !== organizerId);
+  const unmarkedContacts = contacts.filter(({ id }) => unmarkedIds.includes(id));
+  const contactIds = (unmarkedIds.length > 0 ? unmarkedContacts : contacts).map(({ id }) => id);
   const request = useApiMutation({
-    mutationFn: (api) =>
-      api.requestAvailability({ body: { contactIds: unmarkedContacts.map(({ id }) => id) } }),
+    mutationFn: (api) => api.requestAvailability({ body: { contactIds } }),
     onSuccess: ({ notifiedIds }) =>
       showToast(t(notifiedIds.length > 0 ? 'scheduling.asked' : 'scheduling.alreadyAsked')),
   });
+  const askAction = {
+    label: t('scheduling.askToUpdate'),
+    isBusy: request.isPending,
+    onPress: request.mutate,
+  };
 
   return (
     <>
       <EmptyState icon="calendar-clear-outline" message={t('scheduling.noCommonTime')} />
-      {unmarkedIds.length === 0 && <Banner message={t('scheduling.noOverlap')} />}
+      {unmarkedIds.length === 0 && (
+        <Banner message={t('scheduling.noOverlap')} actions={[askAction]} />
+      )}
       {unmarkedIds.includes(organizerId) && (
         <Banner
           tone="warning"
@@ -34,7 +41,7 @@ export function NoCommonTime({ result, explanation }: EmptyResultProps) {
           actions={[
             {
               label: t('dashboard.setAvailability'),
-              onPress: () => openTab({ screen: 'Availability' }),
+              onPress: openAvailability,
             },
           ]}
         />
@@ -45,13 +52,7 @@ export function NoCommonTime({ result, explanation }: EmptyResultProps) {
           message={t('scheduling.unmarked', {
             names: unmarkedContacts.map(({ displayName }) => displayName).join(', '),
           })}
-          actions={[
-            {
-              label: t('scheduling.askToUpdate'),
-              isBusy: request.isPending,
-              onPress: request.mutate,
-            },
-          ]}
+          actions={[askAction]}
         />
       )}
       <SearchFixes result={result} explanation={explanation} />

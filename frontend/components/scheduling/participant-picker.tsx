@@ -1,9 +1,10 @@
-import type { Contact } from '@pora/core/api';
+import { LIMITS, type Contact } from '@pora/core/api';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '@/context/appearance-context';
 import { spacing } from '@/styles/tokens';
-import { ContactSearch } from '../contacts/contact-search';
+import { ContactSearch, MIN_COUNT_FOR_SEARCH } from '../contacts/contact-search';
 import { Avatar } from '../ui/avatar';
+import { Button } from '../ui/button';
 import { Field } from '../ui/field';
 import { Icon } from '../ui/icon';
 import { ListRow } from '../ui/list-row';
@@ -24,6 +25,8 @@ export function ParticipantPicker({
 }: ParticipantPickerProps) {
   const { t } = useTranslation();
   const label = t('scheduling.participants');
+  const canSelectAll =
+    contacts.length >= MIN_COUNT_FOR_SEARCH && contacts.length <= LIMITS.participantCount;
 
   function renderContact({ id, displayName }: Contact) {
     const isSelected = selectedIds.includes(id);
@@ -55,6 +58,14 @@ export function ParticipantPicker({
     >
       <View style={styles.list}>
         <ContactSearch contacts={contacts} pinnedIds={selectedIds} renderContact={renderContact} />
+        {canSelectAll && (
+          <Button
+            variant="plain"
+            isSmall
+            label={t('scheduling.selectAll')}
+            onPress={() => onChange(contacts.map(({ id }) => id))}
+          />
+        )}
       </View>
     </Field>
   );

@@ -45,6 +45,9 @@ export function SearchForm({ contacts, prefill }: SearchFormProps) {
       }
     >
       {prefill.replacesId ? <Banner message={t('scheduling.rescheduleHint')} /> : null}
+      {keepContacts(prefill.participantIds).length < (prefill.participantIds?.length ?? 0) && (
+        <Banner tone="warning" message={t('scheduling.droppedParticipants')} />
+      )}
       <FormTextField
         control={control}
         name="title"

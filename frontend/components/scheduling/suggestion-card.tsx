@@ -3,6 +3,7 @@ import { createInterval, formatTimeRange, getLocalDate } from '@pora/core/time';
 import { View } from 'react-native';
 import { useTranslation } from '@/context/appearance-context';
 import { useSheets } from '@/context/sheet-context';
+import { useOptionalMeeting } from '@/hooks/use-meeting';
 import { useProfile } from '@/hooks/use-profile';
 import { createStyleHook } from '@/hooks/use-styles';
 import { useTimeFormatters } from '@/hooks/use-time';
@@ -33,6 +34,7 @@ export function SuggestionCard({ suggestion, result, isDisabled, onPropose }: Su
   const styles = useStyles();
   const { score, preferredCount, possibleCount, preferredIds } = suggestion;
   const { maxScore, people } = result;
+  const replaced = useOptionalMeeting(result.meeting.replacesId).data;
   const interval = createInterval(suggestion.startAt, result.meeting.durationMin);
   const preferredNames = people
     .filter(({ id }) => preferredIds.includes(id))
@@ -63,7 +65,7 @@ export function SuggestionCard({ suggestion, result, isDisabled, onPropose }: Su
           </AppText>
           <AppText variant="title">{formatTimeRange(interval, timeZone)}</AppText>
         </View>
-        {suggestion === result.suggestions[0] && (
+        {suggestion === result.suggestions.find(({ startAt }) => startAt !== replaced?.startAt) && (
           <Tag tone="success" label={t('scheduling.best')} />
         )}
       </View>
@@ -89,6 +91,14 @@ export function SuggestionCard({ suggestion, result, isDisabled, onPropose }: Su
         )}
         <LocalTimes instant={interval.start} people={people} />
       </View>
+      {suggestion.startAt === replaced?.startAt && (
+        <Banner
+          tone="warning"
+          message={t(
+            replaced.status === 'declined' ? 'scheduling.declinedTime' : 'scheduling.currentTime',
+          )}
+        />
+      )}
       {suggestion.hasPendingClash && (
         <Banner tone="warning" message={t('scheduling.pendingClash')} />
       )}

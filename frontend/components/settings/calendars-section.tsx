@@ -17,6 +17,7 @@ export function CalendarsSection() {
   const hasGoogle = useHasGoogle();
   return (
     <>
+      <CalendarProblems />
       <RowCard title={t('settings.calendars')}>
         {(hasGoogle || googleLink) && <GoogleCalendarRow />}
         {deviceCalendar && <DeviceCalendarRow />}
@@ -26,7 +27,6 @@ export function CalendarsSection() {
           onChange={(blockFromBusy) => updateProfile({ blockFromBusy })}
         />
       </RowCard>
-      <CalendarProblems />
     </>
   );
 }

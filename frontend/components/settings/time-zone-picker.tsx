@@ -2,7 +2,7 @@ import { isSupportedTimeZone } from '@pora/core/time';
 import { useState } from 'react';
 import { useTranslation } from '@/context/appearance-context';
 import { translateZoneCity } from '@/locales';
-import { searchTimeZones } from '@/services/time-zone-search';
+import { searchTimeZones, type ZoneMatch } from '@/services/time-zone-search';
 import { AppText } from '../ui/app-text';
 import { RowCard } from '../ui/card';
 import { ListRow } from '../ui/list-row';
@@ -26,16 +26,23 @@ export function TimeZonePicker({ onSelect }: TimeZonePickerProps) {
   const { t, locale } = useTranslation();
   const [query, setQuery] = useState('');
   const formatCity = (timeZone: string) => translateZoneCity(timeZone, locale);
-  const timeZones = query.trim()
-    ? searchTimeZones(query, formatCity).slice(0, MAX_RESULT_COUNT).filter(isSupportedTimeZone)
-    : COMMON_ZONES;
+  const matches: ZoneMatch[] = query.trim()
+    ? searchTimeZones(query, formatCity)
+        .slice(0, MAX_RESULT_COUNT)
+        .filter(({ name }) => isSupportedTimeZone(name))
+    : COMMON_ZONES.map((name) => ({ name, mainCities: [] }));
   return (
     <>
       <SearchField label={t('settings.searchZones')} value={query} onChangeText={setQuery} />
-      {timeZones.length === 0 && <AppText color="textMuted">{t('contacts.noMatch')}</AppText>}
+      {matches.length === 0 && <AppText color="textMuted">{t('contacts.noMatch')}</AppText>}
       <RowCard>
-        {timeZones.map((timeZone) => (
-          <ListRow key={timeZone} title={formatCity(timeZone)} onPress={() => onSelect(timeZone)} />
+        {matches.map(({ name, mainCities }) => (
+          <ListRow
+            key={name}
+            title={formatCity(name)}
+            subtitle={mainCities.join(', ') || undefined}
+            onPress={() => onSelect(name)}
+          />
         ))}
       </RowCard>
     </>

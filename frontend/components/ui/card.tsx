@@ -18,6 +18,18 @@ export function SectionTitle({ children }: { children: string }) {
   );
 }
 
+const MAX_DISPLAY_TITLE_LENGTH = 36;
+
+/** The title on a brand-coloured lead card. Long text steps down a size. */
+export function LeadTitle({ children }: { children: string }) {
+  const variant = children.length > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display';
+  return (
+    <AppText variant={variant} color="onBrand">
+      {children}
+    </AppText>
+  );
+}
+
 export function Card({ title, children }: CardProps) {
   const styles = useCardStyles();
   return (

@@ -1,3 +1,4 @@
+import { hasErrorCode } from '@pora/core/api';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useTheme, useTranslation } from '@/context/appearance-context';
@@ -24,12 +25,14 @@ export function QueryPlaceholder({ query: { error, isPaused, refetch } }: QueryP
   const { colors } = useTheme();
   const openTab = useOpenTab();
   if (error) {
+    // A query's input comes from a link, so invalid input means a truncated or mistyped one.
+    const message = hasErrorCode(error, 'invalid_input')
+      ? t('errors.not_found')
+      : formatError(t, error);
     const action = isRefusal(error)
       ? { label: t('common.goHome'), onPress: () => openTab({ screen: 'Dashboard' }) }
       : { label: t('common.retry'), onPress: refetch };
-    return (
-      <EmptyState icon="alert-circle-outline" message={formatError(t, error)} action={action} />
-    );
+    return <EmptyState icon="alert-circle-outline" message={message} action={action} />;
   }
   if (isPaused)
     return <EmptyState icon="cloud-offline-outline" message={t('common.notLoadedOffline')} />;

@@ -110,6 +110,7 @@ export const messages = {
     planNextWeek: 'Plan next week',
     nudge: 'Next week is empty, so nobody can find a time with you.',
     setAvailability: 'Set availability',
+    inviteSomeone: 'Invite someone',
     nameTitle: 'What should people call you?',
     zoneDiffers: 'This device is on %{deviceCity} time, but Pora shows %{profileCity} time.',
     switchZone: 'Switch time zone',
@@ -151,6 +152,8 @@ export const messages = {
     clearConfirm: 'Clear',
     repeat: 'Repeat for the next 4 weeks',
     repeatBody: 'This week’s pattern replaces any marks in the four weeks after it.',
+    repeatStartedBody:
+      'This whole week, including past days that are empty, replaces any marks in the four weeks after it. To set every day, paint next week and repeat that.',
     repeatConfirm: 'Repeat',
     repeated: 'Copied to the next 4 weeks',
     currentEmpty: 'Mark some times in this week first.',
@@ -165,6 +168,8 @@ export const messages = {
   scheduling: {
     titlePlaceholder: 'Project kickoff',
     participants: 'Participants',
+    selectAll: 'Select everyone',
+    droppedParticipants: 'People who aren’t your contacts were left out.',
     participantsError: 'Choose 1 to 20 people.',
     moreContacts: {
       one: 'Search to find %{count} more contact.',
@@ -174,7 +179,7 @@ export const messages = {
     earliest: 'Earliest',
     latest: 'Latest',
     anyTime: 'Any time',
-    boundsError: 'The latest time must be after the earliest.',
+    boundsError: 'The meeting must fit between the earliest and latest time.',
     findTimes: 'Find times',
     rescheduleHint: 'The current time stands until you propose a new one.',
     best: 'Best match',
@@ -183,6 +188,8 @@ export const messages = {
     preferredBy: 'Preferred by: %{names}',
     preferredByAll: 'Everyone prefers this time',
     pendingClash: 'Overlaps one of your pending meetings',
+    currentTime: 'This is the meeting’s current time',
+    declinedTime: 'This is the time that was declined',
     proposeTitle: 'Propose this time?',
     proposeBody: {
       one: '%{time}. %{count} person will be asked to confirm.',
@@ -219,6 +226,7 @@ export const messages = {
       confirmed: 'Confirmed',
       declined: 'Declined',
       cancelled: 'Cancelled',
+      rescheduled: 'Rescheduled',
       unconfirmed: 'Not confirmed',
     },
     responses: { pending: 'No answer', confirmed: 'Confirmed', declined: 'Declined' },
@@ -276,6 +284,7 @@ export const messages = {
     atStart: 'At the start',
     before: '%{duration} before',
     delete: 'Delete event',
+    saved: 'Event saved: %{time}',
     deleteTitle: 'Delete this event?',
     deleteConfirm: 'Delete',
   },
@@ -357,7 +366,7 @@ export const messages = {
     disconnect: 'Disconnect',
     disconnectTitle: 'Disconnect Google Calendar?',
     disconnectBody: 'Pora deletes the imported events, and they stop blocking your time.',
-    syncedAt: 'Synced: %{time}',
+    syncedAt: 'Last synced: %{time}',
     notSynced: 'Not synced yet',
     device: 'Device calendar',
     deviceDisclosure:

@@ -119,6 +119,7 @@ export const messages: PolishMessages = {
     planNextWeek: 'Zaplanuj przyszły tydzień',
     nudge: 'Przyszły tydzień jest pusty, więc nikt nie znajdzie z Tobą terminu.',
     setAvailability: 'Ustaw dostępność',
+    inviteSomeone: 'Zaproś kogoś',
     nameTitle: 'Jak się nazywasz?',
     zoneDiffers: 'Strefa czasowa urządzenia to %{deviceCity}, a w aplikacji: %{profileCity}.',
     switchZone: 'Zmień strefę',
@@ -161,6 +162,8 @@ export const messages: PolishMessages = {
     clearConfirm: 'Wyczyść',
     repeat: 'Powtórz przez kolejne 4 tygodnie',
     repeatBody: 'Układ z tego tygodnia zastąpi oznaczenia w czterech następnych.',
+    repeatStartedBody:
+      'Cały ten tydzień, razem z pustymi minionymi dniami, zastąpi oznaczenia w czterech następnych. Aby ustawić każdy dzień, oznacz przyszły tydzień i powtórz go.',
     repeatConfirm: 'Powtórz',
     repeated: 'Skopiowano na kolejne 4 tygodnie',
     currentEmpty: 'Najpierw oznacz godziny w tym tygodniu.',
@@ -175,6 +178,8 @@ export const messages: PolishMessages = {
   scheduling: {
     titlePlaceholder: 'Omówienie projektu',
     participants: 'Uczestnicy',
+    selectAll: 'Zaznacz wszystkich',
+    droppedParticipants: 'Pominięto osoby, których nie ma w Twoich kontaktach.',
     participantsError: 'Wybierz od 1 do 20 osób.',
     moreContacts: {
       one: 'W wyszukiwarce znajdziesz jeszcze %{count} kontakt.',
@@ -185,7 +190,7 @@ export const messages: PolishMessages = {
     earliest: 'Najwcześniej',
     latest: 'Najpóźniej',
     anyTime: 'Dowolnie',
-    boundsError: 'Najpóźniejsza godzina musi wypadać po najwcześniejszej.',
+    boundsError: 'Spotkanie musi się zmieścić między najwcześniejszą a najpóźniejszą godziną.',
     findTimes: 'Znajdź terminy',
     rescheduleHint: 'Obecny termin obowiązuje, dopóki nie zaproponujesz nowego.',
     best: 'Najlepszy termin',
@@ -194,6 +199,8 @@ export const messages: PolishMessages = {
     preferredBy: 'Kto go preferuje: %{names}',
     preferredByAll: 'Wszyscy preferują ten termin',
     pendingClash: 'Pokrywa się z Twoim oczekującym spotkaniem',
+    currentTime: 'To obecny termin tego spotkania',
+    declinedTime: 'Ten termin został już odrzucony',
     proposeTitle: 'Zaproponować ten termin?',
     proposeBody: {
       one: '%{time}. Poprosimy o potwierdzenie %{count} osobę.',
@@ -232,6 +239,7 @@ export const messages: PolishMessages = {
       confirmed: 'Potwierdzone',
       declined: 'Odrzucone',
       cancelled: 'Odwołane',
+      rescheduled: 'Przełożone',
       unconfirmed: 'Niepotwierdzone',
     },
     responses: { pending: 'Brak odpowiedzi', confirmed: 'Potwierdzono', declined: 'Odrzucono' },
@@ -289,6 +297,7 @@ export const messages: PolishMessages = {
     atStart: 'W chwili rozpoczęcia',
     before: '%{duration} wcześniej',
     delete: 'Usuń wydarzenie',
+    saved: 'Zapisano wydarzenie: %{time}',
     deleteTitle: 'Usunąć to wydarzenie?',
     deleteConfirm: 'Usuń',
   },
@@ -372,7 +381,7 @@ export const messages: PolishMessages = {
     disconnectTitle: 'Odłączyć Kalendarz Google?',
     disconnectBody:
       'Zaimportowane wydarzenia zostaną usunięte z aplikacji i przestaną blokować terminy.',
-    syncedAt: 'Synchronizacja: %{time}',
+    syncedAt: 'Ostatnia synchronizacja: %{time}',
     notSynced: 'Jeszcze nie zsynchronizowano',
     device: 'Kalendarz urządzenia',
     deviceDisclosure:

@@ -7,16 +7,20 @@ import { RowCard } from '../ui/card';
 
 const SHOWN_MEETING_COUNT = 5;
 
-export function AwaitingResponse() {
+interface MeetingSectionProps {
+  view: 'awaitingMe' | 'declined';
+}
+
+export function MeetingSection({ view }: MeetingSectionProps) {
   const { t } = useTranslation();
   const openTab = useOpenTab();
   const { data: meetings = [], loadMore } = useApiPages('listMeetings', {
-    view: 'awaitingMe',
+    view,
     limit: SHOWN_MEETING_COUNT,
   });
   if (meetings.length === 0) return null;
   return (
-    <RowCard title={t('meetings.views.awaitingMe')}>
+    <RowCard title={t(`meetings.views.${view}`)}>
       {meetings.map((meeting) => (
         <MeetingRow key={meeting.id} meeting={meeting} />
       ))}
