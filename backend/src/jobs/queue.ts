@@ -21,12 +21,15 @@ export async function enqueueJobs<Name extends keyof JobPayloads>(
   priority = 0,
 ): Promise<void> {
   if (payloads.length === 0) return;
+  const specs = payloads.map((payload) => ({
+    identifier: name,
+    payload,
+    job_key: `${name}:${payload.id}`,
+    max_attempts: MAX_ATTEMPTS,
+    priority,
+  }));
   await db.execute(sql`
-    select graphile_worker.add_job(
-      ${name}::text, payload,
-      job_key => ${name}::text || ':' || (payload ->> 'id'),
-      max_attempts => ${MAX_ATTEMPTS}::int,
-      priority => ${priority}::int
-    )
-    from json_array_elements(${JSON.stringify(payloads)}::json) as payload`);
+    select from graphile_worker.add_jobs(array(
+      select json_populate_recordset(null::graphile_worker.job_spec, ${JSON.stringify(specs)})
+    ))`);
 }
