@@ -5,9 +5,11 @@ import {
   SLOTS_PER_DAY,
   SLOTS_PER_WEEK,
   type LocalWeek,
+  type MarkRun,
 } from '@pora/core/availability';
 import type { WeekBlock } from '@pora/core/calendar';
 import { DAYS_PER_WEEK, SLOT_MS } from '@pora/core/time';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '@/context/appearance-context';
 import { useDayNames } from '@/hooks/use-day-names';
@@ -57,24 +59,36 @@ export function LineLayer({ rowHeight }: GridScale) {
   return rows.map((row) => <View key={row} style={[styles.line, { top: row * rowHeight }]} />);
 }
 
-export function MarkLayer({ slots, ...scale }: GridScale & { slots: string }) {
+interface MarkRunShapeProps extends GridScale, MarkRun {
+  dayNames: string[];
+}
+
+// Memoized, so a stroke renders only the runs that it changed out of as many as 672.
+const MarkRunShape = memo(function MarkRunShape({
+  width,
+  rowHeight,
+  dayNames,
+  ...run
+}: MarkRunShapeProps) {
   const { t } = useTranslation();
+  const frame = getRectangleFrame(run, { width, rowHeight });
+  return (
+    <MarkShape
+      accessible
+      role="img"
+      aria-label={`${formatRectangle(run, dayNames)}, ${t(`availability.marks.${run.mark}`)}`}
+      mark={run.mark}
+      hasIcon={frame.height > MARK_ICON_SIZE}
+      style={frame}
+    />
+  );
+});
+
+export function MarkLayer({ slots, ...scale }: GridScale & { slots: string }) {
   const dayNames = useDayNames('weekday');
-  return listMarkRuns(slots).map((run) => {
-    const frame = getRectangleFrame(run, scale);
-    const label = `${formatRectangle(run, dayNames)}, ${t(`availability.marks.${run.mark}`)}`;
-    return (
-      <MarkShape
-        key={label}
-        accessible
-        role="img"
-        aria-label={label}
-        mark={run.mark}
-        hasIcon={frame.height > MARK_ICON_SIZE}
-        style={frame}
-      />
-    );
-  });
+  return listMarkRuns(slots).map((run) => (
+    <MarkRunShape key={`${run.firstDay}/${run.firstRow}`} {...run} {...scale} dayNames={dayNames} />
+  ));
 }
 
 function getBlockIcon({ item }: WeekBlock): IconName {
