@@ -4,7 +4,7 @@ import { AVAILABILITY_REQUEST_INTERVAL_MS } from '@pora/core/notices';
 import { toEffectiveSchedule } from '@pora/core/scheduling';
 import { toIsoInstant } from '@pora/core/time';
 import { publishChange, writePersonalNotice } from './notifications.ts';
-import { paginate } from './pagination.ts';
+import { selectPage } from './pagination.ts';
 import type { Handlers, SignedInCaller } from './state.ts';
 import { assertContacts, getCalendar } from './timelines.ts';
 
@@ -22,7 +22,7 @@ export const contactHandlers: Handlers<typeof contactEndpoints> = {
         ...requireResource(state.users.get(id), 'Contact').profile,
         connectedAt: createdAt,
       }));
-    return paginate(contacts, query, 'asc', ({ connectedAt, id }) => [connectedAt, id]);
+    return selectPage(contacts, query, 'asc', ({ connectedAt, id }) => [connectedAt, id]);
   },
 
   removeContact({ state, user, userId, now }, { params }) {

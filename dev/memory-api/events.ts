@@ -7,7 +7,7 @@ import {
 } from '@pora/core/api';
 import { toIsoInstant } from '@pora/core/time';
 import { publishChange } from './notifications.ts';
-import { paginate } from './pagination.ts';
+import { selectPage } from './pagination.ts';
 import type { Handlers, SignedInCaller } from './state.ts';
 
 function getEvent({ user }: SignedInCaller, eventId: string): PersonalEvent {
@@ -40,6 +40,6 @@ export const eventHandlers: Handlers<typeof eventEndpoints> = {
     const events = [...user.events.values()]
       .filter(({ startAt }) => startAt >= (query.from ?? ''))
       .filter(({ reminderMin }) => query.filter !== 'withReminder' || reminderMin !== null);
-    return paginate(events, query, 'asc', ({ startAt, id }) => [startAt, id]);
+    return selectPage(events, query, 'asc', ({ startAt, id }) => [startAt, id]);
   },
 };

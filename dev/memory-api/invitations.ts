@@ -4,7 +4,7 @@ import { ApiError, requireResource, type invitationEndpoints } from '@pora/core/
 import { assertAcceptable, getInvitationStatus, getInvitationTerms } from '@pora/core/invitations';
 import { toIsoInstant } from '@pora/core/time';
 import { publishChange, writePersonalNotice } from './notifications.ts';
-import { paginate } from './pagination.ts';
+import { selectPage } from './pagination.ts';
 import { createAcceptance, getInviter, listReceivedInvitations } from './received-invitations.ts';
 import { findUserByEmail, PUBLIC_URL, type Handlers, type SignedInCaller } from './state.ts';
 
@@ -61,11 +61,11 @@ export const invitationHandlers: Handlers<typeof invitationEndpoints> = {
       .map((invitation) => ({ ...invitation, status: getInvitationStatus(invitation, now) }))
       .filter(({ inviterId, status }) => inviterId === userId && status === 'active')
       .filter(({ channel }) => channel === (query.channel ?? channel));
-    return paginate(active, query, 'desc', ({ createdAt, id }) => [createdAt, id]);
+    return selectPage(active, query, 'desc', ({ createdAt, id }) => [createdAt, id]);
   },
 
   listReceivedInvitations: (caller, { query }) =>
-    paginate(listReceivedInvitations(caller), query, 'desc', ({ createdAt, id }) => [
+    selectPage(listReceivedInvitations(caller), query, 'desc', ({ createdAt, id }) => [
       createdAt,
       id,
     ]),

@@ -20,7 +20,7 @@ import {
 } from '@pora/core/meetings';
 import { assertValidSearch, runSearch } from '@pora/core/scheduling';
 import { publishChange, writeNotice } from './notifications.ts';
-import { paginate } from './pagination.ts';
+import { selectPage } from './pagination.ts';
 import type { Handlers, SignedInCaller } from './state.ts';
 import { assertContacts, getCalendar, listProposedMeetings } from './timelines.ts';
 
@@ -128,7 +128,7 @@ export const meetingHandlers: Handlers<typeof schedulingEndpoints & typeof meeti
     const meetings = listProposedMeetings(state, userId)
       .filter((meeting) => getMeetingView(meeting, userId, now) === query.view)
       .filter((meeting) => listParticipantIds(meeting).includes(query.contactId ?? userId));
-    return paginate(
+    return selectPage(
       meetings,
       query,
       query.view === 'history' ? 'desc' : 'asc',

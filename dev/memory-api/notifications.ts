@@ -9,7 +9,7 @@ import {
 import { getMeetingView } from '@pora/core/meetings';
 import { renderNotice, shouldDeliverNotice, type NoticeDraft } from '@pora/core/notices';
 import { toIsoInstant } from '@pora/core/time';
-import { paginate } from './pagination.ts';
+import { selectPage } from './pagination.ts';
 import { listReceivedInvitations } from './received-invitations.ts';
 import {
   listSessions,
@@ -73,7 +73,7 @@ export function writePersonalNotice(
 export const notificationHandlers: Handlers<typeof notificationEndpoints> = {
   listNotices({ state, user }, { query }) {
     const notices = user.notices.map((stored) => toNotice(state, stored));
-    return paginate(notices, query, 'desc', ({ createdAt, id }) => [createdAt, id]);
+    return selectPage(notices, query, 'desc', ({ createdAt, id }) => [createdAt, id]);
   },
 
   markNoticesRead({ user, now }, { body: { ids, meetingId } }) {

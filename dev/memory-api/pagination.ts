@@ -1,6 +1,6 @@
 import { createPage, type Cursor, type Page, type PageQuery } from '@pora/core/api';
 
-export function paginate<Item>(
+export function selectPage<Item>(
   items: Iterable<Item>,
   { cursor, limit }: PageQuery,
   direction: 'asc' | 'desc',

@@ -5,7 +5,7 @@ import type { GoogleState } from './state.ts';
 const PAGE_SIZE = 2;
 
 /** Like Google, returns short pages; the first is empty although more follow. */
-function paginate<Item>(items: Item[], { query }: Request) {
+function selectPage<Item>(items: Item[], { query }: Request) {
   if (query.pageToken === undefined) return { items: [], nextPageToken: '0' };
   const offset = Number(query.pageToken);
   const nextOffset = offset + PAGE_SIZE;
@@ -45,7 +45,7 @@ export function createCalendarRouter(state: GoogleState): Router {
           ({ accessRole }) => request.query.minAccessRole !== 'owner' || accessRole === 'owner',
         )
         .map(({ events: _events, ...entry }) => entry);
-      response.json(paginate(entries, request));
+      response.json(selectPage(entries, request));
     })
     .get('/users/me/calendarList/primary', (request, response) =>
       response.json({ id: findGrant(request)?.email }),
@@ -53,6 +53,6 @@ export function createCalendarRouter(state: GoogleState): Router {
     .get('/calendars/:id/events', (request, response) => {
       const calendar = listCalendars(request).find(({ id }) => id === request.params.id);
       const events = calendar?.events.filter((event) => isInWindow(event, request)) ?? [];
-      response.json({ timeZone: calendar?.timeZone, ...paginate(events, request) });
+      response.json({ timeZone: calendar?.timeZone, ...selectPage(events, request) });
     });
 }
