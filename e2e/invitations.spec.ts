@@ -29,6 +29,17 @@ test('acceptance check 5: own invite', async ({ openApp }) => {
   await expect(getText(page, "You can't accept your own invite")).toBeVisible();
 });
 
+test('a cached invitation that has since been revoked says so', async ({ openApp, site }) => {
+  const { id, url } = await createLink(anna);
+  const page = await openApp(await createUser(site, 'Guest'), url);
+  await page.waitForFunction(() => JSON.stringify(localStorage).includes('previewInvitation'));
+  await anna.api.revokeInvitation({ params: { id } });
+
+  await page.reload();
+
+  await expect(getText(page, 'This invite has been revoked')).toBeVisible();
+});
+
 test('an emailed invitation that a mail scanner has loaded leads through sign-up to a contact', async ({
   openApp,
   site,

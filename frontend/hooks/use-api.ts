@@ -17,7 +17,6 @@ import { showToast } from '@/services/toast';
 interface QueryOptions {
   enabled?: boolean;
   staleTime?: number;
-  gcTime?: number;
 }
 
 type PageItem<Name extends EndpointName> =

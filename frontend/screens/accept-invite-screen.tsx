@@ -6,8 +6,8 @@ import type { ScreenProps } from '@/types/routes';
 
 export function AcceptInviteScreen({ route }: ScreenProps<'AcceptInvite'>) {
   const { token } = route.params;
-  // A cached preview would offer an invitation that has since been used or revoked.
-  const query = useApiQuery('previewInvitation', { params: { token } }, { gcTime: 0 });
+  // Always refetched, because the invitation may have been used or revoked since it was cached.
+  const query = useApiQuery('previewInvitation', { params: { token } }, { staleTime: 0 });
   return (
     <Screen>
       <QueryState query={query}>

@@ -22,6 +22,7 @@ const PERSISTED_ENDPOINTS = [
   'listNotices',
   'listReceivedInvitations',
   'listSentInvitations',
+  'previewInvitation',
   'suggestTimes',
 ] as const satisfies EndpointName[];
 
