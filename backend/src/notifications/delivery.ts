@@ -48,8 +48,9 @@ export async function deliverNotice(context: AppContext, noticeId: string): Prom
     .set({ attemptCount: sql`${notices.attemptCount} + 1`, lastAttemptAt: getTimestamp(context) })
     .where(matchUndelivered(noticeId))
     .returning();
+  if (!attempt) return;
   const due = await loadDueNotice(context, noticeId);
-  if (!attempt || !due) return markDelivered(context, noticeId);
+  if (!due) return markDelivered(context, noticeId);
 
   const { notice, recipient, message } = due;
   const canRetryPush = attempt.attemptCount < MAX_PUSH_ATTEMPTS;
